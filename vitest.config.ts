@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config'
+
+export default defineConfig({
+  test: {
+    include: ['{packages,apps/helper,dev,test}/**/*.test.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 90_000,
+    expect: { poll: { timeout: 20_000, interval: 25 } },
+    // Most tests wait on real agents, so two cores keep three files busy.
+    maxWorkers: 3,
+  },
+})
