@@ -1,0 +1,3 @@
+export * from './duration'
+export * from './reveal'
+export * from './wording'
