@@ -47,6 +47,15 @@ const questionSchema = z.object({
 })
 export type Question = z.infer<typeof questionSchema>
 
+/** Why a reply doesn't answer its question, or null when it does. */
+export function replyFault(question: Question, reply: string[]): string | null {
+  if (reply.length === 0) return question.required ? 'Answer every question first.' : null
+  if (question.pick === 'one' && reply.length > 1) return 'This question takes one answer.'
+  const typed = reply.filter((text) => !question.choices.some(({ label }) => label === text))
+  if (question.freeText === 'none' && typed.length > 0) return 'Pick one of the offered answers.'
+  return typed.some((text) => !text.trim()) ? 'A typed answer needs some text.' : null
+}
+
 export const approvalBodySchema = z.object({
   title: z.string(),
   /** The whole of what is asked: a command, a path, an address, a tool's arguments or a plan. */

@@ -17,6 +17,8 @@ import type { Pane } from '../tmux/pane'
 
 /** The host shows a session with an open request as waiting, so adapters needn't. */
 export type AgentSession = Pick<Session, 'id' | 'turnStartedAt' | 'steering' | 'notice'> & {
+  /** The agent's own name for the conversation: `/clear` changes it, and a resume keeps it. */
+  conversationId: string
   cwd: string
   title: string | null
   state: 'idle' | 'running'
@@ -73,12 +75,13 @@ export interface AgentHost {
   promptOutOfReach(key: string, reason: string): void
   promptClosed(key: string, closing: Closing): void
 
-  /** Report a delivery before its item. */
+  /** Report a delivery before its item, whose id no other conversation's item may have. */
   messageSettled(messageId: string, delivery: Exclude<Delivery, { status: 'queued' }>): void
 
   /** A known id replaces its item, and a new one goes at the end. The host pages long texts. */
   itemsChanged(sessionId: string, items: AgentItem[]): void
   textStreamed(sessionId: string, itemId: string, offset: number, text: string): void
+  /** The phones should read the timeline afresh. A new `conversationId` does this by itself. */
   conversationReplaced(sessionId: string): void
 
   /**

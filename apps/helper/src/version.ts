@@ -1,0 +1,3 @@
+import manifest from '../package.json'
+
+export const HELPER_VERSION = manifest.version
