@@ -1,0 +1,52 @@
+import { space } from '@farnod/shared/theme'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Button, type ButtonVariant } from './Button'
+import { Prose } from './Prose'
+import { Sheet } from './Sheet'
+
+type Props = {
+  title: string
+  message: string
+  confirmLabel: string
+  cancelLabel?: string
+  variant?: ButtonVariant
+  busy?: boolean
+  onConfirm: () => void
+  onCancel: () => void
+  children?: ReactNode
+}
+
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  variant = 'destructive',
+  busy,
+  onConfirm,
+  onCancel,
+  children,
+}: Props) {
+  return (
+    <Sheet title={title} onClose={onCancel}>
+      <Prose>{message}</Prose>
+      {children}
+      <View style={styles.actions}>
+        <Button label={cancelLabel} disabled={busy} style={styles.action} onPress={onCancel} />
+        <Button
+          label={confirmLabel}
+          variant={variant}
+          busy={busy}
+          style={styles.action}
+          onPress={onConfirm}
+        />
+      </View>
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: space.sm, marginTop: space.xs },
+  action: { flex: 1 },
+})

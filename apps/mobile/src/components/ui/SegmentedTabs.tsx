@@ -1,0 +1,53 @@
+import { radius, size, space, stroke } from '@farnod/shared/theme'
+import { Pressable, StyleSheet, View } from 'react-native'
+import { useTheme } from '../../theme/use-theme'
+import { Text } from './Text'
+
+type Props<Value> = {
+  tabs: readonly { value: Value; label: string }[]
+  selected: Value
+  onSelect: (value: Value) => void
+}
+
+export function SegmentedTabs<Value extends string>({ tabs, selected, onSelect }: Props<Value>) {
+  const { colors } = useTheme()
+  return (
+    <View role="tablist" style={styles.tabs}>
+      {tabs.map(({ value, label }) => (
+        <Pressable
+          key={value}
+          role="tab"
+          aria-selected={value === selected}
+          style={({ pressed }) => [
+            styles.tab,
+            pressed && { backgroundColor: colors.well },
+            value === selected && { backgroundColor: colors.ink },
+          ]}
+          onPress={() => onSelect(value)}
+        >
+          <Text
+            variant="control"
+            tone={value === selected ? 'paper' : 'ink'}
+            maxFontSizeMultiplier={1.3}
+          >
+            {label}
+          </Text>
+        </Pressable>
+      ))}
+      <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor: colors.outline }]} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  tabs: { flexDirection: 'row', borderRadius: radius.md, overflow: 'hidden' },
+  tab: {
+    flexGrow: 1,
+    minWidth: '26%',
+    minHeight: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+  },
+  outline: { borderWidth: stroke.outline, borderRadius: radius.md, pointerEvents: 'none' },
+})

@@ -1,0 +1,59 @@
+import { size, space, stroke } from '@farnod/shared/theme'
+import { TrueSheet } from '@lodev09/react-native-true-sheet'
+import { useRef, type ReactNode } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useTheme } from '../../theme/use-theme'
+import { IconButton } from './IconButton'
+import { Text } from './Text'
+
+type Props = {
+  title: string
+  /** Stop drawing the sheet here. */
+  onClose: () => void
+  /** Off while it holds typed text: then no swipe or tap outside closes it, only its button. */
+  dismissible?: boolean
+  children: ReactNode
+}
+
+/** Rises when it is mounted. */
+export function Sheet({ title, onClose, dismissible = true, children }: Props) {
+  const { colors } = useTheme()
+  const scroller = useRef<ScrollView>(null)
+  return (
+    <TrueSheet
+      aria-label={title}
+      detents={['auto']}
+      initialDetentIndex={0}
+      cornerRadius={0}
+      elevation={0}
+      grabber={false}
+      maxContentWidth={size.column}
+      backgroundColor={colors.card}
+      backgroundStyle={{ backgroundColor: colors.card }}
+      dismissible={dismissible}
+      scrollableRef={scroller}
+      onDidDismiss={onClose}
+    >
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { borderColor: colors.outline }]}
+      >
+        <View style={styles.head}>
+          <Text role="heading" variant="title" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" label="Close" style={styles.close} onPress={onClose} />
+        </View>
+        {children}
+      </ScrollView>
+    </TrueSheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.md, padding: space.lg, borderTopWidth: stroke.outline },
+  head: { flexDirection: 'row', alignItems: 'flex-start', gap: space.lg },
+  title: { flex: 1 },
+  close: { margin: -9 },
+})

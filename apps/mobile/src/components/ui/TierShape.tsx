@@ -1,0 +1,29 @@
+import type { Tier } from '@farnod/shared/schema'
+import { tierColors } from '@farnod/shared/theme'
+import Svg, { Path } from 'react-native-svg'
+import { useTheme } from '../../theme/use-theme'
+
+const OUTLINES: Record<Tier, string> = {
+  read: 'M0 6a6 6 0 1 0 12 0A6 6 0 1 0 0 6Z',
+  write: 'M6 0l6 12H0Z',
+  destructive: 'M0 0h12v12H0Z',
+}
+
+/** Below this size yellow is too faint on paper to stand without an edge. */
+const EDGELESS_SIZE = 24
+
+type Props = { tier: Tier; size?: number }
+
+export function TierShape({ tier, size = 12 }: Props) {
+  const { colors } = useTheme()
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox="-0.5 -0.5 13 13">
+      <Path
+        d={OUTLINES[tier]}
+        fill={colors[tierColors[tier]]}
+        stroke={tier === 'write' && size < EDGELESS_SIZE ? colors.onYellow : 'none'}
+        strokeLinejoin="round"
+      />
+    </Svg>
+  )
+}

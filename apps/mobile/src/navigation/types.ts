@@ -1,0 +1,28 @@
+import type { NavigatorScreenParams } from '@react-navigation/native'
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+
+export type SessionTab = 'conversation' | 'diff' | 'terminal'
+
+export type TabParams = { Home: undefined; Settings: undefined }
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined
+  Pairing: undefined
+  Session: { machineId: string; sessionId: string; tab?: SessionTab }
+  Approval: { machineId: string; approvalId: string }
+  Machines: undefined
+  Machine: { machineId: string }
+  Templates: undefined
+  Notifications: undefined
+}
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>
+
+// React Navigation's own way to give `useNavigation` its types.
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}

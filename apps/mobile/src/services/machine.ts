@@ -1,0 +1,57 @@
+import { addressSchema, helloSchema, type Address } from '@farnod/shared/schema'
+import * as z from 'zod/mini'
+import type { Credentials, Snapshot } from './link/daemon-link'
+
+export const MAX_MACHINE_NAME_LENGTH = 60
+
+export const machineSchema = z.object({
+  /** A machine is its key's fingerprint. */
+  id: z.string(),
+  name: z.string(),
+  os: helloSchema.shape.os,
+  helperVersion: z.string(),
+  helperKey: z.string(),
+  /** The id by which the helper knows this phone. */
+  phoneId: z.string(),
+  /** The one that the user gave. */
+  address: addressSchema,
+  lastGoodAddress: addressSchema,
+  reportedAddresses: z.array(addressSchema),
+  pairedAt: z.number(),
+})
+export type Machine = z.infer<typeof machineSchema>
+
+type Contact = Omit<Snapshot, 'fleet'>
+
+/** What every connection tells afresh. */
+export function factsOf({ address, hello }: Contact) {
+  return {
+    os: hello.os,
+    helperVersion: hello.version,
+    phoneId: hello.phoneId,
+    lastGoodAddress: address,
+    reportedAddresses: hello.addresses,
+  } satisfies Partial<Machine>
+}
+
+/** A machine that is paired again keeps its name and its place in the list. */
+export function pairedMachine(
+  pairing: Credentials & Contact,
+  known: Machine | undefined,
+  now: number,
+): Machine {
+  return {
+    id: pairing.fingerprint,
+    name: known?.name ?? pairing.hello.name,
+    pairedAt: known?.pairedAt ?? now,
+    helperKey: pairing.helperKey,
+    address: pairing.address,
+    ...factsOf(pairing),
+  }
+}
+
+/** Each known address once, in the order in which to try them. */
+export function addressesOf({ lastGoodAddress, address, reportedAddresses }: Machine): Address[] {
+  const all = [lastGoodAddress, address, ...reportedAddresses]
+  return [...new Map(all.map((each) => [`${each.port} ${each.host}`, each])).values()]
+}
