@@ -17,3 +17,13 @@ export const invitationSchema = z.extend(addressSchema, {
   otherHosts: z.optional(z.array(addressSchema.shape.host).check(z.maxLength(16))),
 })
 export type Invitation = z.infer<typeof invitationSchema>
+
+/** As people type it, and as it stands in a URL. */
+export function formatAddress({ host, port }: Address): string {
+  return `${host.includes(':') ? `[${host}]` : host}:${port}`
+}
+
+/** Keeps the first of each. */
+export function uniqueAddresses(addresses: Address[]): Address[] {
+  return [...new Map(addresses.map((address) => [formatAddress(address), address])).values()]
+}

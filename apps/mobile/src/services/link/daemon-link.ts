@@ -16,6 +16,8 @@ export type LinkFaultCode =
   | 'incompatible'
   | 'wrong_code'
   | 'no_code'
+  /** The helper could not store the pairing. */
+  | 'not_saved'
   | 'wrong_key'
   | 'unpaired'
   /** The link was not live, so the call never left the phone. */

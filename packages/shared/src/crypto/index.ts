@@ -1,0 +1,5 @@
+export * from './connecting'
+export * from './greeting'
+export * from './identity'
+export * from './pairing'
+export * from './sealing'

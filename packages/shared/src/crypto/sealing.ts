@@ -1,0 +1,51 @@
+import { chacha20poly1305 } from '@noble/ciphers/chacha.js'
+import { hkdf } from '@noble/hashes/hkdf.js'
+import { sha256 } from '@noble/hashes/sha2.js'
+import { utf8ToBytes } from '@noble/hashes/utils.js'
+import { transcript } from './transcript'
+
+/** ChaCha20-Poly1305 for one message. `decrypt` throws when the tag is wrong. */
+export type Cipher = (
+  key: Uint8Array,
+  nonce: Uint8Array,
+) => { encrypt(plain: Uint8Array): Uint8Array; decrypt(sealed: Uint8Array): Uint8Array }
+
+export type SessionKeys = { sending: Uint8Array; receiving: Uint8Array }
+
+export type Sealer = {
+  seal(plain: Uint8Array): Uint8Array
+  /** Throws unless the frame is the peer's next one, unchanged. */
+  open(frame: Uint8Array): Uint8Array
+}
+
+export function deriveKeys(
+  side: 'phone' | 'helper',
+  secret: Uint8Array,
+  greetings: Uint8Array[],
+): SessionKeys {
+  const salt = sha256(transcript(...greetings))
+  const keys = hkdf(sha256, secret, salt, utf8ToBytes('farnod keys'), 64)
+  const [fromPhone, fromHelper] = [keys.slice(0, 32), keys.slice(32)]
+  return side === 'phone'
+    ? { sending: fromPhone, receiving: fromHelper }
+    : { sending: fromHelper, receiving: fromPhone }
+}
+
+function countNonces(): () => Uint8Array {
+  const nonce = new Uint8Array(12)
+  const view = new DataView(nonce.buffer)
+  let count = 0n
+  return () => {
+    view.setBigUint64(4, count++, true)
+    return nonce
+  }
+}
+
+export function createSealer(keys: SessionKeys, cipher: Cipher = chacha20poly1305): Sealer {
+  const nextSent = countNonces()
+  const nextReceived = countNonces()
+  return {
+    seal: (plain) => cipher(keys.sending, nextSent()).encrypt(plain),
+    open: (frame) => cipher(keys.receiving, nextReceived()).decrypt(frame),
+  }
+}

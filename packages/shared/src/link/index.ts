@@ -1,0 +1,4 @@
+export * from './channel'
+export * from './envelope'
+export * from './limits'
+export * from './table'
