@@ -1,0 +1,6 @@
+<adaptive-icon xmlns:android="http://schemas.android.com/apk/res/android">
+    <background android:drawable="@color/paper" />
+    <foreground android:drawable="@drawable/mark" />
+    <!-- A themed icon takes only the outline of the shapes. -->
+    <monochrome android:drawable="@drawable/mark" />
+</adaptive-icon>
