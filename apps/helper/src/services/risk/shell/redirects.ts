@@ -1,0 +1,60 @@
+import type { Redirection } from 'unbash'
+import { rateRead, showPath } from '../paths/effects'
+import { zoneOf } from '../paths/zones'
+import { SOME_NAME, type Site, type Value } from '../value'
+import { expandText, expandWord, joinParts, siteOf, type Frame } from './expand'
+import type { Input } from './scope'
+
+/** Rates a command's redirections around `run`, which gets the input that they give it. */
+export function withRedirects(
+  redirects: readonly Redirection[],
+  frame: Frame,
+  piped: Input | null,
+  run: (input: Input | null) => Value,
+): Value {
+  const { scope } = frame
+  const { place, budget } = scope.review
+  const replaced: { path: string; site: Site }[] = []
+  let input = piped
+
+  for (const redirect of redirects) {
+    const site = siteOf(redirect, frame)
+    const { descriptor } = redirect
+    const feeds = !descriptor || (descriptor.type === 'FileDescriptor' && descriptor.value === 0)
+    if (redirect.type === 'HereDoc') {
+      const { body } = redirect
+      budget.spend(body.text.length)
+      const value: Value = body.parts
+        ? joinParts(body.parts, frame)
+        : { text: body.text, origin: 'typed' }
+      if (feeds) input = { ...value, site: siteOf(body, frame), via: 'text' }
+    } else if (redirect.target && redirect.type === 'HereString') {
+      const text = expandText(redirect.target, frame)
+      if (feeds) input = { ...text, via: 'text' }
+    } else if (redirect.target) {
+      const { operator } = redirect
+      for (const { text } of expandWord(redirect.target, frame)) {
+        if (operator.endsWith('&') && /^(\d+-?|-)$/.test(text)) continue
+        const path = scope.resolve(text)
+        if (operator === '<' && zoneOf(path, place) !== 'socket') {
+          const secret = rateRead(path, place)
+          scope.report(secret, site)
+          const origin = secret ? 'secret' : 'files'
+          if (feeds)
+            input = path === '/dev/null' ? null : { text: SOME_NAME, origin, site, via: 'file' }
+          continue
+        }
+        const keeps = operator.endsWith('>>') || operator === '<>'
+        scope.reportChange(path, keeps ? 'edit' : 'replace', site)
+        if (!keeps && !descriptor) replaced.push({ path, site })
+      }
+    }
+  }
+
+  const output = run(input)
+  for (const { path, site } of output.text === '' ? replaced : []) {
+    if (!path.startsWith(`${place.projectRoot}/`)) continue
+    scope.report({ tier: 'destructive', text: `Empties ${showPath(path, place)}` }, site)
+  }
+  return output
+}
