@@ -8,8 +8,8 @@ const diffLineSchema = z.object({
   wordSpans: z.array(spanSchema),
   /** The file ends here, with no line feed. */
   noNewline: z.optional(z.literal(true)),
-  /** Bytes left off the end of a very long line. Never in an approval. */
-  omitted: z.optional(countSchema),
+  /** Bytes left off either end of a very long line. Never in an approval. */
+  omitted: z.optional(z.object({ before: countSchema, after: countSchema })),
 })
 export type DiffLine = z.infer<typeof diffLineSchema>
 
@@ -54,7 +54,7 @@ const diffSchema = z.extend(sessionRefSchema, {
   id: idSchema,
   /** Null where there was no commit yet. */
   base: z.nullable(z.object({ commit: z.string(), subject: z.string() })),
-  /** Whether the two scopes have different bases. */
+  /** The last commit is not the base, so the diff holds committed work too. */
   headMoved: z.boolean(),
   /** Only the first file comes with a page of hunks. */
   files: z.array(pagedFileSchema),

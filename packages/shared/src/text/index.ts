@@ -1,3 +1,4 @@
 export * from './duration'
 export * from './reveal'
+export * from './size'
 export * from './wording'

@@ -23,7 +23,7 @@ export class HunkBuilder {
   }
 
   /** A line with no known sign is kept whole, as context. */
-  add(raw: string, omitted = 0): void {
+  add(raw: string, omitted?: DiffLine['omitted']): void {
     const header = HUNK_HEADER.exec(raw)
     const previous = this.lines.at(-1)
     if (header) {
@@ -35,7 +35,7 @@ export class HunkBuilder {
     } else {
       const type = LINE_TYPES[raw.charAt(0)]
       const text = type ? raw.slice(1) : raw
-      this.lines.push({ type: type ?? 'ctx', text, wordSpans: [], ...(omitted > 0 && { omitted }) })
+      this.lines.push({ type: type ?? 'ctx', text, wordSpans: [], ...(omitted && { omitted }) })
     }
   }
 

@@ -13,7 +13,14 @@ export async function runTmux(socket: string, args: string[]): Promise<string> {
   return stdout
 }
 
+/** The id of a tmux session that shows the pane, or null when the pane is gone. */
+export async function findPaneSession(pane: Pane): Promise<string | null> {
+  const question = ['list-panes', '-a', '-F', '#{pane_id} #{session_id}']
+  const panes = await runTmux(pane.socket, question).catch(() => '')
+  const rows = panes.split('\n').map((line) => line.split(' '))
+  return rows.find(([id]) => id === pane.id)?.[1] ?? null
+}
+
 export async function paneExists(pane: Pane): Promise<boolean> {
-  const panes = await runTmux(pane.socket, ['list-panes', '-a', '-F', '#{pane_id}']).catch(() => '')
-  return panes.split('\n').includes(pane.id)
+  return (await findPaneSession(pane)) !== null
 }

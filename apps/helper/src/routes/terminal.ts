@@ -1,0 +1,67 @@
+import { Refusal } from '@farnod/shared/schema'
+import type { Approvals } from '../services/approvals/approvals'
+import type { Sessions } from '../services/sessions/sessions'
+import type { Terminal } from '../services/terminal/terminal'
+import { TerminalSeat } from '../services/terminal/terminal-seat'
+import { perCaller } from './per-caller'
+import type { RouteFamily } from './route'
+
+type Needs = { sessions: Sessions; approvals: Pick<Approvals, 'openIn' | 'notePhoneKeys'> }
+
+export function terminalRoutes({ sessions, approvals }: Needs): RouteFamily<'terminal'> {
+  const seatOf = perCaller(({ emit, closed }) => new TerminalSeat(emit, closed))
+
+  /** Keys reach every session of a pane, such as one that began there after this one ended. */
+  function sessionsInReach({ pane }: Terminal, checked: string[]): string[] {
+    const ids = sessions.list().flatMap(({ id, tmuxTarget }) => (tmuxTarget === pane.id ? id : []))
+    const requests = ids.flatMap((id) => approvals.openIn(id))
+    if (requests.some(({ id, tier }) => tier === 'destructive' && !checked.includes(id))) {
+      throw new Refusal(
+        'check_needed',
+        "A destructive request is open, and a key could approve it. Confirm it's you first.",
+      )
+    }
+    return ids
+  }
+
+  return {
+    'terminal.attach': async ({ sessionId }, caller) => {
+      const { pane } = sessions.require(sessionId).facts
+      if (!pane) throw new Refusal('not_offered', 'This session is not running inside tmux.')
+      await seatOf(caller).attach(sessionId, pane)
+      return {}
+    },
+    'terminal.detach': ({ sessionId }, caller) => {
+      seatOf(caller).detach(sessionId)
+      return {}
+    },
+    'terminal.ack': ({ sessionId, frame }, caller) => {
+      seatOf(caller).find(sessionId)?.acknowledge(frame)
+      return {}
+    },
+    'terminal.scrollback': ({ sessionId, page }, caller) =>
+      seatOf(caller).require(sessionId).scrollback.read(page),
+
+    'terminal.control': ({ sessionId, checked }, caller) => {
+      const terminal = seatOf(caller).require(sessionId)
+      for (const id of sessionsInReach(terminal, checked)) {
+        sessions.require(id).agent.yieldToKeyboard(id)
+      }
+      terminal.takeControl()
+      return {}
+    },
+    'terminal.release': ({ sessionId }, caller) => {
+      seatOf(caller).find(sessionId)?.release()
+      return {}
+    },
+    'terminal.keys': async ({ sessionId, checked, input }, caller) => {
+      const terminal = seatOf(caller).find(sessionId)
+      if (!terminal?.hasControl) {
+        throw new Refusal('read_only', 'The terminal is read-only. Take over to type.')
+      }
+      for (const id of sessionsInReach(terminal, checked)) approvals.notePhoneKeys(id, caller.phone)
+      await terminal.send(input)
+      return {}
+    },
+  }
+}

@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto'
+import { type Diff, type DiffScope, type PagedFile, Refusal } from '@farnod/shared/schema'
+import { countOf } from '@farnod/shared/text'
+import { describeFile } from './describe-file'
+import { HunkPages } from './hunk-pages'
+import { readWorktree } from './read-worktree'
+import { splitPatch } from './split-patch'
+
+const MAX_LISTED_FILES = 5000
+
+type DiffRequest = Pick<Diff, 'sessionId' | 'at'> & {
+  worktree: string
+  scope: DiffScope
+  startedAt: number
+}
+
+/** Pages are served from this reading alone, so no path that a phone names ever reaches git. */
+export type DiffSnapshot = { diff: Diff; pagesByPath: Map<string, HunkPages> }
+
+function nestedRepository(path: string): PagedFile {
+  const note = 'A git repository of its own. Its files are not shown.'
+  return { path, change: 'added', added: 0, removed: 0, note, hunks: [], next: null }
+}
+
+async function read({ worktree, scope, startedAt, ...facts }: DiffRequest): Promise<DiffSnapshot> {
+  const reading = await readWorktree(worktree, scope, startedAt)
+  const changed = await splitPatch(reading.patch)
+  const pagesByPath = new Map<string, HunkPages>()
+  const files: PagedFile[] = []
+  for (const file of changed.slice(0, MAX_LISTED_FILES)) {
+    const pages = file.section?.body.length ? new HunkPages(file.section.body) : null
+    if (pages) pagesByPath.set(file.path, pages)
+    const firstPage = files.length === 0 ? pages?.read(0) : null
+    files.push({ ...(await describeFile(worktree, file)), next: pages && 0, ...firstPage })
+  }
+  const leftOut = changed.length - files.length + reading.untrackedLeftOut
+  const diff = {
+    ...facts,
+    id: randomUUID(),
+    base: reading.base,
+    headMoved: reading.headMoved,
+    files: [...files, ...reading.nestedRepositories.map(nestedRepository)],
+    note: leftOut > 0 ? `The list is too long, and leaves out ${countOf(leftOut, 'file')}.` : null,
+  }
+  return { diff, pagesByPath }
+}
+
+/** Tries twice, since an agent at work can remove a file from under git. */
+export function takeDiff(request: DiffRequest): Promise<DiffSnapshot> {
+  return read(request).catch((error: unknown) => {
+    if (error instanceof Refusal && error.code === 'failed') return read(request)
+    throw error
+  })
+}

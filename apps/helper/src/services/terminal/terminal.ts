@@ -1,0 +1,101 @@
+import { HEARTBEAT_INTERVAL_MS, STALE_AFTER_MS } from '@farnod/shared/link'
+import { Refusal, type TerminalFrame, type TerminalInput } from '@farnod/shared/schema'
+import { logFault } from '../../log'
+import { ControlClient } from '../tmux/control-client'
+import type { Pane } from '../tmux/pane'
+import { CellWidths } from './cell-widths'
+import { FramePump } from './frame-pump'
+import { Screen } from './screen'
+import { Scrollback } from './scrollback'
+import { sendInput } from './send-input'
+
+/** A screen can change with no output, as when tmux itself clears it. */
+const REREAD_MS = 1000
+
+type Viewer = { onFrame(frame: TerminalFrame): void; onEnd(): void }
+
+/** One phone's view of one pane. It is read-only but for the time that the phone has control. */
+export class Terminal {
+  readonly scrollback: Scrollback
+  private readonly tmux: ControlClient
+  private readonly pump: FramePump
+  private readonly timers: NodeJS.Timeout[]
+  private readonly mutedPanes = new Set<string>()
+  private controlUntil = 0
+  private isClosed = false
+
+  constructor(
+    readonly pane: Pane,
+    tmuxSessionId: string,
+    private readonly viewer: Viewer,
+  ) {
+    this.tmux = new ControlClient(pane.socket, tmuxSessionId, {
+      onOutput: (id, size) => (id === pane.id ? this.pump.noteOutput(size) : this.mute(id)),
+      onNotice: () => this.pump.request('read'),
+      onExit: () => this.end(),
+    })
+    const widths = new CellWidths(this.tmux)
+    this.scrollback = new Scrollback(this.tmux, pane.id, widths)
+    this.pump = new FramePump(new Screen(this.tmux, pane.id, widths), {
+      send: viewer.onFrame,
+      setReports: (state) => this.setReports(pane.id, state),
+      onFailure: (error) => {
+        if (!(error instanceof Refusal)) logFault('reading a pane', error)
+        this.end()
+      },
+    })
+    this.pump.request('frame')
+    this.timers = [
+      setInterval(() => this.pump.request('read'), REREAD_MS),
+      // A phone keeps control by acknowledging frames, so it gets some on a still screen too.
+      setInterval(() => this.hasControl && this.pump.request('frame'), HEARTBEAT_INTERVAL_MS),
+    ]
+  }
+
+  get hasControl(): boolean {
+    return Date.now() < this.controlUntil
+  }
+
+  takeControl(): void {
+    this.controlUntil = Date.now() + STALE_AFTER_MS
+  }
+
+  release(): void {
+    this.controlUntil = 0
+  }
+
+  acknowledge(frame: number): void {
+    if (this.hasControl) this.takeControl()
+    this.pump.acknowledge(frame)
+  }
+
+  send(input: TerminalInput): Promise<void> {
+    const sending = sendInput(this.tmux, this.pane.id, input)
+    this.pump.noteKeys()
+    return sending
+  }
+
+  close(): void {
+    this.isClosed = true
+    this.timers.forEach(clearInterval)
+    this.pump.cancelWait()
+    this.tmux.close()
+  }
+
+  private end(): void {
+    if (this.isClosed) return
+    this.close()
+    this.viewer.onEnd()
+  }
+
+  /** tmux reports every pane of the session, and would hold a busy one back for our sake. */
+  private mute(paneId: string): void {
+    if (!this.mutedPanes.has(paneId)) this.setReports(paneId, 'pause')
+    this.mutedPanes.add(paneId)
+  }
+
+  /** A failure here shows in the next read. */
+  private setReports(paneId: string, state: 'pause' | 'continue'): void {
+    this.tmux.run([`refresh-client -A '${paneId}:${state}'`]).catch(() => {})
+  }
+}
