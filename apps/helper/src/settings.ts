@@ -45,3 +45,12 @@ export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
     port: parsePort(read('FARNOD_PORT') ?? String(DEFAULT_PORT)),
   }
 }
+
+/** For a helper that runs in another folder, where relative paths would mean something else. */
+export function settingsAsEnv(settings: Settings): NodeJS.ProcessEnv {
+  return {
+    FARNOD_HOME: settings.stateFolder,
+    CLAUDE_CONFIG_DIR: settings.claudeConfigFolder,
+    CODEX_HOME: settings.codexHome,
+  }
+}

@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs'
+import { appendFileSync, readFileSync } from 'node:fs'
 import writeFileAtomic from 'write-file-atomic'
 import type * as z from 'zod/mini'
 import { errorCode, fileProblem, Problem } from '../problem'
@@ -22,11 +22,12 @@ export function readJsonFile<T>(path: string, schema: z.ZodMiniType<T>): T | nul
   }
 }
 
-/** A write that fails leaves the old file whole. Without `fsync` it outlives a crash, but not a power cut. */
+/** A failed write leaves the old file whole. Without `fsync`, a power cut may undo a write. */
 export function writeJsonFile(path: string, value: unknown, { fsync = true } = {}): void {
-  const bytes = Buffer.from(`${JSON.stringify(value)}\n`)
+  // The library's own write takes a short count for success, which a filling disk gives.
+  const tmpfileCreated = (draft: string) => appendFileSync(draft, `${JSON.stringify(value)}\n`)
   try {
-    writeFileAtomic.sync(path, bytes, { mode: 0o600, fsync })
+    writeFileAtomic.sync(path, '', { mode: 0o600, fsync, tmpfileCreated })
   } catch (error) {
     throw fileProblem('write', path, error)
   }

@@ -1,0 +1,41 @@
+import type { PhoneRef } from '@farnod/shared/schema'
+import { Command } from 'commander'
+import { askHelper } from '../control/client'
+import { doneSchema } from '../control/messages'
+import { Problem } from '../problem'
+import { readSettings } from '../settings'
+import { openPhones } from '../storage/phones'
+import type { Surroundings } from '../surroundings'
+import { asText, say } from './output'
+import { shortId } from './phones'
+
+const MIN_ID_LENGTH = 4
+
+export function unpairCommand({ now }: Surroundings): Command {
+  return new Command('unpair')
+    .description('revoke a phone, and cut it off at once')
+    .argument('<phone...>', 'its id or name, from `farnod phones`')
+    .action(async (words: string[]) => {
+      const settings = readSettings()
+      const phones = openPhones(settings.stateFolder, now)
+      const phone = findPhone(phones.list(), words.join(' '))
+      const exchange = await askHelper(settings, { do: 'unpair', phoneId: phone.id })
+      if (exchange) await exchange.reply(doneSchema)
+      else phones.remove(phone.id)
+      say(`${asText(phone.name)} is unpaired, and can no longer reach this computer.`)
+    })
+}
+
+function findPhone(phones: PhoneRef[], typed: string): PhoneRef {
+  // Phones put a curly apostrophe in their names, and keyboards type a straight one.
+  const fold = (text: string) => text.trim().replace(/\s+/g, ' ').replace(/’/g, "'").toLowerCase()
+  const wanted = fold(typed)
+  const byId = phones.filter(({ id }) => wanted.length >= MIN_ID_LENGTH && id.startsWith(wanted))
+  const matches = byId.length > 0 ? byId : phones.filter(({ name }) => fold(name) === wanted)
+
+  const [match, ...others] = matches
+  if (!match) throw new Problem(`No paired phone is "${asText(typed)}". See \`farnod phones\`.`)
+  if (others.length === 0) return match
+  const ids = matches.map(({ id }) => shortId(id)).join(', ')
+  throw new Problem(`"${asText(typed)}" fits several phones. Give one of these ids: ${ids}.`)
+}

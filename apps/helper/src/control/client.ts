@@ -1,0 +1,62 @@
+import { once } from 'node:events'
+import { connect, type Socket } from 'node:net'
+import { createInterface } from 'node:readline'
+import type * as z from 'zod/mini'
+import { errorCode, fileProblem, Problem } from '../problem'
+import type { Settings } from '../settings'
+import { checkFolderIsOurs } from '../storage/private-folder'
+import {
+  controlSocketPath,
+  failureSchema,
+  statusSchema,
+  type ControlRequest,
+  type Status,
+} from './messages'
+
+const REPLY_WAIT_MS = 15_000
+
+/** Null when nothing listens there. */
+export async function connectIfListening(path: string): Promise<Socket | null> {
+  const socket = connect(path)
+  try {
+    await once(socket, 'connect')
+    return socket
+  } catch (error) {
+    if (['ENOENT', 'ECONNREFUSED', 'ENOTSOCK'].includes(errorCode(error) ?? '')) return null
+    throw fileProblem('open', path, error)
+  }
+}
+
+/** Null when no helper runs. */
+export async function askHelper(settings: Settings, request: ControlRequest) {
+  checkFolderIsOurs(settings.socketFolder)
+  const socket = await connectIfListening(controlSocketPath(settings))
+  if (!socket) return null
+
+  const closed = new Promise((resolve) => socket.once('close', resolve))
+  const lines = createInterface({ input: socket })[Symbol.asyncIterator]()
+  const silent = new Problem('The helper does not respond. End its process, then start it again.')
+  socket.setTimeout(REPLY_WAIT_MS, () => socket.destroy(silent))
+  socket.once('data', () => socket.setTimeout(0))
+  socket.write(`${JSON.stringify(request)}\n`)
+
+  return {
+    closed,
+    async reply<T>(schema: z.ZodMiniType<T>): Promise<T> {
+      const stopped = new Problem('The helper has stopped.')
+      const line = await lines.next().catch((error: unknown) => {
+        throw error === silent ? silent : stopped
+      })
+      if (line.done) throw stopped
+      const reply: unknown = JSON.parse(line.value)
+      const failure = failureSchema.safeParse(reply)
+      if (failure.success) throw new Problem(failure.data.problem)
+      return schema.parse(reply)
+    },
+  }
+}
+
+export async function readStatus(settings: Settings): Promise<Status | null> {
+  const exchange = await askHelper(settings, { do: 'status' })
+  return exchange && exchange.reply(statusSchema)
+}

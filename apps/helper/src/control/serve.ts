@@ -1,0 +1,53 @@
+import { startHelper } from '../helper'
+import { log, logFault } from '../log'
+import { Problem } from '../problem'
+import { AGENT_FACTORIES } from '../services/agents/adapters'
+import type { Settings } from '../settings'
+import { ensurePrivateFolder } from '../storage/private-folder'
+import type { Surroundings } from '../surroundings'
+import { claimSocket } from './claim'
+import { controlSocketPath, type Status } from './messages'
+import { createControlServer, statusOf, type Controlled } from './server'
+
+const CLOSE_WAIT_MS = 3000
+
+/** Makes this process the user's one helper, until it is stopped. */
+export async function serveInThisProcess(
+  settings: Settings,
+  surroundings: Surroundings,
+): Promise<Status> {
+  ensurePrivateFolder(settings.stateFolder)
+  ensurePrivateFolder(settings.socketFolder)
+
+  const server = createControlServer(() => starting)
+  const starting = claimSocket(server, controlSocketPath(settings)).then(
+    async (claimed): Promise<Controlled> => {
+      if (!claimed) throw new Problem('The helper is already running. `farnod stop` ends it.')
+      const helper = await startHelper(settings, surroundings, AGENT_FACTORIES)
+      let stopping = false
+      const exit = () => {
+        server.close()
+        process.exit(0)
+      }
+      const stop = () => {
+        if (stopping) return
+        stopping = true
+        log('Stopping')
+        setTimeout(exit, CLOSE_WAIT_MS)
+        void helper.close().finally(exit)
+      }
+      return { helper, stop }
+    },
+  )
+
+  const { helper, stop } = await starting.catch((error: unknown) => {
+    server.close()
+    throw error
+  })
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stop)
+  // One session's fault must not take every other session's prompts off the phone.
+  process.on('uncaughtException', (error) => logFault('serving', error))
+  // Nor must a log that can't be written, as on a full disk.
+  process.stderr.on('error', () => {})
+  return statusOf(helper)
+}

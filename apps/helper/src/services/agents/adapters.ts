@@ -1,0 +1,3 @@
+import type { AgentFactory } from './host'
+
+export const AGENT_FACTORIES: AgentFactory[] = []
