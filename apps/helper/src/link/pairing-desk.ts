@@ -87,7 +87,7 @@ export function createPairingDesk({ identity, phones, now, hello }: Options) {
       if (!(error instanceof Problem)) throw error
       return {
         error: 'failed',
-        message: `The computer couldn’t save the pairing. ${error.message}`,
+        message: `The computer couldn't save the pairing. ${error.message}`,
       }
     }
   }

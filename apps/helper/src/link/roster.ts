@@ -22,7 +22,9 @@ export function createRoster(phones: Phones) {
     const connection: Connection = openConnection({
       ...options,
       onProven() {
-        proven.get(id)?.close()
+        // Unproven ones too: their first frame, and an act behind it, may still be on the way.
+        const oldestFirst = connectionsOf(id)
+        for (const older of oldestFirst.slice(0, oldestFirst.indexOf(connection))) older.close()
         proven.set(id, connection)
         phones.markSeen(id)
         log(`Phone ${id} connected`)

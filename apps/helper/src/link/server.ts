@@ -2,7 +2,7 @@ import { once } from 'node:events'
 import { createServer } from 'node:http'
 import type { AddressInfo } from 'node:net'
 import type { Duplex } from 'node:stream'
-import { MAX_FRAME_BYTES } from '@farnod/shared/link'
+import { MAX_BACKLOG_BYTES, MAX_FRAME_BYTES } from '@farnod/shared/link'
 import { WebSocketServer, type WebSocket } from 'ws'
 import { logFault } from '../log'
 import { errorCode, Problem } from '../problem'
@@ -26,7 +26,7 @@ export type Peer = {
 
 type Place = Pick<Settings, 'host' | 'port'>
 
-function describeListenError(error: unknown, { host, port }: Place): Problem {
+export function describeListenError(error: unknown, { host, port }: Place): Problem {
   const code = errorCode(error)
   if (code === 'EADDRINUSE') {
     return new Problem(
@@ -61,7 +61,9 @@ function createPeer(webSocket: WebSocket, socket: Duplex, onTrusted: () => void)
     }
   })
   return {
-    send: (frame) => webSocket.send(frame),
+    // Only a peer that acknowledges what it never read can fill the socket's own buffer.
+    send: (frame) =>
+      webSocket.bufferedAmount > MAX_BACKLOG_BYTES ? close() : webSocket.send(frame),
     read: (reader) => (takeFrame = reader),
     trust() {
       socket.off('data', countBytes)

@@ -4,12 +4,6 @@ import { sha256 } from '@noble/hashes/sha2.js'
 import { utf8ToBytes } from '@noble/hashes/utils.js'
 import { transcript } from './transcript'
 
-/** ChaCha20-Poly1305 for one message. `decrypt` throws when the tag is wrong. */
-export type Cipher = (
-  key: Uint8Array,
-  nonce: Uint8Array,
-) => { encrypt(plain: Uint8Array): Uint8Array; decrypt(sealed: Uint8Array): Uint8Array }
-
 export type SessionKeys = { sending: Uint8Array; receiving: Uint8Array }
 
 export type Sealer = {
@@ -41,11 +35,11 @@ function countNonces(): () => Uint8Array {
   }
 }
 
-export function createSealer(keys: SessionKeys, cipher: Cipher = chacha20poly1305): Sealer {
+export function createSealer(keys: SessionKeys): Sealer {
   const nextSent = countNonces()
   const nextReceived = countNonces()
   return {
-    seal: (plain) => cipher(keys.sending, nextSent()).encrypt(plain),
-    open: (frame) => cipher(keys.receiving, nextReceived()).decrypt(frame),
+    seal: (plain) => chacha20poly1305(keys.sending, nextSent()).encrypt(plain),
+    open: (frame) => chacha20poly1305(keys.receiving, nextReceived()).decrypt(frame),
   }
 }

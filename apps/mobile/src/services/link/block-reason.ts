@@ -23,7 +23,7 @@ export function linkBlockReason({ state, heardAt, fault }: LinkHealth, now: numb
     case 'offline':
       if (fault?.code === 'wrong_key') return 'A computer with another key answers at this address'
       if (fault?.code === 'incompatible')
-        return 'The versions of the app and the helper don’t match'
-      return 'Can’t reach the computer'
+        return "The versions of the app and the helper don't match"
+      return "Can't reach the computer"
   }
 }

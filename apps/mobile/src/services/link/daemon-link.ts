@@ -44,6 +44,7 @@ export interface DaemonLink {
   listen(onEvent: (event: LinkEvent) => void, onClose: () => void): void
   /** Rejects with a `Refusal` or a `LinkFault`. */
   call<N extends CallName>(name: N, params: CallParams<N>): Promise<CallResult<N>>
+  /** Calls that are on their way reject with `lost`. */
   close(): void
 }
 

@@ -4,7 +4,7 @@ import { LinkFault } from './daemon-link'
 const NEW_CODE = 'Run “farnod pair” on the computer for a new one.'
 
 const CODE_MESSAGES = {
-  no_code: 'The computer isn’t waiting for a phone. Run “farnod pair” there for a code.',
+  no_code: "The computer isn't waiting for a phone. Run “farnod pair” there for a code.",
   code_expired: `That code has expired. ${NEW_CODE}`,
   code_used: `That code has already been used. ${NEW_CODE}`,
   code_exhausted: `That code was tried too many times. ${NEW_CODE}`,
@@ -15,7 +15,7 @@ export const faults = {
   unreachable: (address?: Address) =>
     new LinkFault(
       'unreachable',
-      `Can’t reach the computer${address ? ` at ${formatAddress(address)}` : ''}. Check that the helper is running, and that this phone is on the same Wi-Fi or private network.`,
+      `Can't reach the computer${address ? ` at ${formatAddress(address)}` : ''}. Check that the helper is running, and that this phone is on the same Wi-Fi or private network.`,
     ),
   notAHelper: (address: Address) =>
     new LinkFault(
@@ -26,13 +26,13 @@ export const faults = {
     new LinkFault(
       'incompatible',
       helperVersion < PROTOCOL_VERSION
-        ? 'The helper’s version is too old for this app. Update the helper on the computer.'
-        : 'The helper’s version is too new for this app. Update the app.',
+        ? "The helper's version is too old for this app. Update the helper on the computer."
+        : "The helper's version is too new for this app. Update the app.",
     ),
   unreadable: (code: 'incompatible' | 'lost') =>
     new LinkFault(
       code,
-      'This app can’t read what the helper sent. Update the app and the helper to the same version.',
+      "This app can't read what the helper sent. Update the app and the helper to the same version.",
     ),
   wrongCode: () =>
     new LinkFault(
@@ -44,7 +44,7 @@ export const faults = {
   wrongFingerprint: (address: Address) =>
     new LinkFault(
       'wrong_key',
-      `The computer at ${formatAddress(address)} doesn’t have the fingerprint in this QR code. Check that this phone is on the right network, then scan a new code from “farnod pair”.`,
+      `The computer at ${formatAddress(address)} doesn't have the fingerprint in this QR code. Check that this phone is on the right network, then scan a new code from “farnod pair”.`,
     ),
   wrongKey: (address: Address) =>
     new LinkFault(

@@ -10,6 +10,7 @@ import type { LinkHealth } from './link-hub'
 const MIN_RETRY_MS = 500
 const MAX_RETRY_MS = 5_000
 const CLOCK_SAMPLES = 4
+const MAX_ADDRESSES = 24
 
 type Timer = ReturnType<typeof setTimeout>
 
@@ -31,7 +32,6 @@ export class MachineLink {
   readonly target: Target
   private readonly opener: LinkOpener
   private readonly observer: Observer
-  private readonly openCalls = new Set<(fault: LinkFault) => void>()
   private addresses: Address[]
   private health: LinkHealth
   private link: DaemonLink | null = null
@@ -60,20 +60,16 @@ export class MachineLink {
   }
 
   stop(): void {
-    this.stopDialling()
+    clearTimeout(this.retryTimer)
+    this.attempt?.abort()
+    this.attempt = null
     this.dropLink()
   }
 
   call<N extends CallName>(name: N, params: CallParams<N>): Promise<CallResult<N>> {
     const { link, health } = this
     if (!link || linkBlockReason(health, Date.now())) return Promise.reject(faults.notSent())
-    return new Promise((resolve, reject) => {
-      this.openCalls.add(reject)
-      void link
-        .call(name, params)
-        .then(resolve, reject)
-        .then(() => this.openCalls.delete(reject))
-    })
+    return link.call(name, params)
   }
 
   private dial(): void {
@@ -89,14 +85,7 @@ export class MachineLink {
   }
 
   private retryLater(): void {
-    clearTimeout(this.retryTimer)
     this.retryTimer = setTimeout(() => this.dial(), retryDelay(this.failures++))
-  }
-
-  private stopDialling(): void {
-    clearTimeout(this.retryTimer)
-    this.attempt?.abort()
-    this.attempt = null
   }
 
   private takeFailure(fault: LinkFault): void {
@@ -106,17 +95,18 @@ export class MachineLink {
       this.report({ state: 'unpaired', fault })
     } else if (this.health.state !== 'unpaired') {
       this.retryLater()
-      this.report({ state: this.link ? 'stale' : 'offline', fault })
+      this.report({ state: this.health.state === 'stale' ? 'stale' : 'offline', fault })
     }
   }
 
   private adopt(link: DaemonLink): void {
     const { address, hello } = link.snapshot
-    this.dropLink()
     this.attempt = null
     this.link = link
     this.clockSamples = []
-    this.addresses = uniqueAddresses([address, ...this.target.addresses, ...hello.addresses])
+    // Addresses from earlier networks stay at the end, for a laptop that goes back there.
+    const known = [address, ...this.target.addresses, ...hello.addresses, ...this.addresses]
+    this.addresses = uniqueAddresses(known).slice(0, MAX_ADDRESSES)
     this.hear(hello.at)
     if (this.link === link) this.observer.onOpened(link.snapshot)
     link.listen(
@@ -129,7 +119,6 @@ export class MachineLink {
     if (event.name === 'heartbeat') {
       // Only now has the link lasted: one that opens and drops at once still backs off.
       this.failures = 0
-      this.stopDialling()
       this.hear(event.data.at)
     }
     this.observer.onEvent(event)
@@ -145,17 +134,21 @@ export class MachineLink {
     this.report({ state: 'connected', heardAt, clockOffset, fault: null })
   }
 
-  /** The old socket may yet recover, but after a change of network only a new one can. */
+  /**
+   * Gives the socket up, though it might yet recover: after a change of network only a new one
+   * can, and only a snapshot settles what became of the calls that were on their way.
+   */
   private goStale(): void {
-    this.silenceTimer = setTimeout(() => this.goOffline(), OFFLINE_AFTER_MS - STALE_AFTER_MS)
-    this.loseCalls()
+    this.dropLink()
+    const untilOffline = OFFLINE_AFTER_MS - STALE_AFTER_MS
+    this.silenceTimer = setTimeout(() => this.report({ state: 'offline' }), untilOffline)
     this.dial()
     this.report({ state: 'stale' })
   }
 
   private goOffline(): void {
     this.dropLink()
-    if (this.health.state === 'connected') this.retryLater()
+    this.retryLater()
     this.report({ state: 'offline' })
   }
 
@@ -164,12 +157,6 @@ export class MachineLink {
     this.link = null
     clearTimeout(this.silenceTimer)
     link?.close()
-    this.loseCalls()
-  }
-
-  private loseCalls(): void {
-    for (const reject of this.openCalls) reject(faults.lost())
-    this.openCalls.clear()
   }
 
   private report(change: Partial<LinkHealth>): void {

@@ -30,12 +30,12 @@ function tidy(text: string): string {
 }
 
 function findHostFault(host: string): string | null {
-  if (host === '') return `Enter the computer’s address, such as ${EXAMPLE}.`
+  if (host === '') return `Enter the computer's address, such as ${EXAMPLE}.`
   if (host.length > MAX_HOST_LENGTH) return 'That is too long for an address.'
   if (/\s/.test(host)) return `An address has no spaces in it. It looks like ${EXAMPLE}.`
   if (host.includes(':')) {
     if (z.regexes.ipv6.test(host)) return null
-    return `That isn’t an IPv6 address. With a port, one looks like [fd00::20]:${DEFAULT_PORT}.`
+    return `That isn't an IPv6 address. With a port, one looks like [fd00::20]:${DEFAULT_PORT}.`
   }
   if (/^[\d.,]+$/.test(host)) {
     if (z.regexes.ipv4.test(host)) return null
@@ -83,7 +83,7 @@ function readJson(text: string): unknown {
 
 export function parseScan(text: string): Parsed<Omit<PairingRequest, 'phoneName'>> {
   const notOurs = refuse(
-    'That QR code isn’t a Farnod pairing code. Scan the one that “farnod pair” shows.',
+    "That QR code isn't a Farnod pairing code. Scan the one that “farnod pair” shows.",
   )
   const { data: invitation } = invitationSchema.safeParse(readJson(text.trim()))
   if (!invitation) return notOurs
