@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react'
 import { onTick, readClock } from '../services/clock'
-import { blockReason } from '../services/link/block-reason'
+import { linkBlockReason } from '../services/link/block-reason'
 import { linkOf, useLinkStore, type Link } from '../stores/links'
 
 function subscribe(listener: () => void) {
@@ -24,5 +24,5 @@ export function useLinkState(machineId: string): Link['state'] {
 
 /** Why approve, send, stop and take over are off just now, or null when they are on. */
 export function useLinkBlock(machineId: string): string | null {
-  return useLinkText(machineId, (link, now) => blockReason(link, link.lastSeenAt, now))
+  return useLinkText(machineId, linkBlockReason)
 }

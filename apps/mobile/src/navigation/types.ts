@@ -10,7 +10,8 @@ export type StackParams = {
   Pairing: undefined
   Session: { machineId: string; sessionId: string; tab?: SessionTab }
   Approval: { machineId: string; approvalId: string }
-  Machines: undefined
+  /** `unrevoked` is a machine that was just removed, but couldn't be told so. */
+  Machines: { unrevoked?: { name: string; phoneId: string } } | undefined
   Machine: { machineId: string }
   Templates: undefined
   Notifications: undefined

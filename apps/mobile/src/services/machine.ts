@@ -1,8 +1,9 @@
-import { addressSchema, helloSchema, type Address } from '@farnod/shared/schema'
+import { addressSchema, helloSchema, uniqueAddresses, type Address } from '@farnod/shared/schema'
 import * as z from 'zod/mini'
 import type { Credentials, Snapshot } from './link/daemon-link'
+import type { Parsed } from './link/pairing-input'
 
-export const MAX_MACHINE_NAME_LENGTH = 60
+const MAX_NAME_LENGTH = 60
 
 export const machineSchema = z.object({
   /** A machine is its key's fingerprint. */
@@ -52,6 +53,12 @@ export function pairedMachine(
 
 /** Each known address once, in the order in which to try them. */
 export function addressesOf({ lastGoodAddress, address, reportedAddresses }: Machine): Address[] {
-  const all = [lastGoodAddress, address, ...reportedAddresses]
-  return [...new Map(all.map((each) => [`${each.port} ${each.host}`, each])).values()]
+  return uniqueAddresses([lastGoodAddress, address, ...reportedAddresses])
+}
+
+export function parseMachineName(text: string): Parsed<string> {
+  const name = text.trim().replace(/\s+/g, ' ')
+  if (name === '') return { ok: false, message: 'Enter a name.' }
+  if (name.length <= MAX_NAME_LENGTH) return { ok: true, value: name }
+  return { ok: false, message: `Keep the name to ${MAX_NAME_LENGTH} characters.` }
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini'
 import { create } from 'zustand'
+import { LinkFault } from '../services/link/daemon-link'
 import type { LinkHealth } from '../services/link/link-hub'
 import { without } from '../services/records'
 import type { Runtime } from '../services/runtime'
@@ -19,6 +20,34 @@ export const useLinkStore = create<Record<string, Link>>(() => ({}))
 
 export function linkOf(links: Record<string, Link>, machineId: string): Link {
   return links[machineId] ?? NEW_LINK
+}
+
+export function isOutOfReach(state: Link['state']): boolean {
+  return state === 'offline' || state === 'unpaired'
+}
+
+const KEY_TROUBLES = {
+  missing: {
+    state: 'unpaired',
+    fault: new LinkFault(
+      'unpaired',
+      'This phone no longer has its key for the computer. Pair again to use it.',
+    ),
+  },
+  locked: {
+    state: 'offline',
+    fault: new LinkFault(
+      'not_sent',
+      "This phone can't read its keys just now. Farnod keeps trying.",
+    ),
+  },
+} satisfies Record<string, Partial<Link>>
+
+/** The hub never hears of a machine whose key the vault doesn't give. */
+export function markKeyTrouble(machineId: string, trouble: keyof typeof KEY_TROUBLES) {
+  useLinkStore.setState((links) => ({
+    [machineId]: { ...linkOf(links, machineId), ...KEY_TROUBLES[trouble] },
+  }))
 }
 
 const keptSchema = z.record(

@@ -3,9 +3,9 @@ import { Children, Fragment, isValidElement } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
 import { useTheme } from '../../theme/use-theme'
 
-export function Divider() {
+export function Divider({ style }: ViewProps) {
   const { colors } = useTheme()
-  return <View style={{ height: stroke.hairline, backgroundColor: colors.hairline }} />
+  return <View style={[{ height: stroke.hairline, backgroundColor: colors.hairline }, style]} />
 }
 
 type Props = ViewProps & {

@@ -21,7 +21,7 @@ export function Sheet({ title, onClose, dismissible = true, children }: Props) {
   const scroller = useRef<ScrollView>(null)
   return (
     <TrueSheet
-      aria-label={title}
+      accessibilityOptions={{ paneTitle: title }}
       detents={['auto']}
       initialDetentIndex={0}
       cornerRadius={0}

@@ -1,0 +1,16 @@
+import { AppProviders } from './AppProviders'
+import { RootNavigator } from './navigation/RootNavigator'
+import type { DeviceServices } from './services/device'
+import { ThemeProvider } from './theme/ThemeProvider'
+
+type Props = { device: DeviceServices }
+
+export function App({ device }: Props) {
+  return (
+    <ThemeProvider>
+      <AppProviders device={device}>
+        <RootNavigator />
+      </AppProviders>
+    </ThemeProvider>
+  )
+}

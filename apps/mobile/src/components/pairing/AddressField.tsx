@@ -1,0 +1,24 @@
+import { DEFAULT_PORT } from '@farnod/shared/schema'
+import { fonts } from '@farnod/shared/theme'
+import type { ComponentProps } from 'react'
+import { StyleSheet } from 'react-native'
+import { Field } from '../ui'
+
+type Props = Omit<ComponentProps<typeof Field>, 'label'>
+
+export function AddressField(props: Props) {
+  return (
+    <Field
+      label="Address"
+      placeholder={`192.168.1.20:${DEFAULT_PORT}`}
+      inputMode="url"
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      style={styles.address}
+      {...props}
+    />
+  )
+}
+
+const styles = StyleSheet.create({ address: { fontFamily: fonts.code } })

@@ -1,0 +1,49 @@
+import { fonts } from '@farnod/shared/theme'
+import { useRef, useState } from 'react'
+import { StyleSheet, type TextInput } from 'react-native'
+import { Banner, Button, Field } from '../ui'
+import { AddressField } from './AddressField'
+import type { PairingErrors } from './use-pairing'
+
+type Props = {
+  busy: boolean
+  disabled: boolean
+  errors: PairingErrors
+  onSubmit: (address: string, code: string) => void
+}
+
+export function PairingForm({ busy, disabled, errors, onSubmit }: Props) {
+  const [address, setAddress] = useState('')
+  const [code, setCode] = useState('')
+  const codeField = useRef<TextInput>(null)
+  const submit = () => onSubmit(address, code)
+  return (
+    <>
+      <AddressField
+        value={address}
+        error={errors.address}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onChangeText={setAddress}
+        onSubmitEditing={() => codeField.current?.focus()}
+      />
+      <Field
+        ref={codeField}
+        label="Pairing code"
+        placeholder="000 000"
+        inputMode="numeric"
+        autoComplete="off"
+        enterKeyHint="done"
+        value={code}
+        error={errors.code}
+        style={styles.code}
+        onChangeText={setCode}
+        onSubmitEditing={submit}
+      />
+      {errors.form ? <Banner tone="error" text={errors.form} /> : null}
+      <Button label={busy ? 'Pairing…' : 'Pair'} busy={busy} disabled={disabled} onPress={submit} />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({ code: { fontFamily: fonts.code } })

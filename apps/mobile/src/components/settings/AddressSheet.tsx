@@ -1,0 +1,33 @@
+import { formatAddress } from '@farnod/shared/schema'
+import { useState } from 'react'
+import { useMachine } from '../../hooks/use-machine'
+import { useRuntime } from '../../hooks/use-runtime'
+import { parseAddress } from '../../services/link/pairing-input'
+import { moveMachine } from '../../stores/machines'
+import { AddressField } from '../pairing/AddressField'
+import { Button, Sheet, Text } from '../ui'
+
+type Props = { machineId: string; onClose: () => void }
+
+export function AddressSheet({ machineId, onClose }: Props) {
+  const runtime = useRuntime()
+  const machine = useMachine(machineId)
+  const current = machine ? formatAddress(machine.address) : ''
+  const [text, setText] = useState(current)
+  const [error, setError] = useState<string | null>(null)
+
+  function save() {
+    const address = parseAddress(text)
+    if (!address.ok) return setError(address.message)
+    moveMachine(runtime, machineId, address.value)
+    onClose()
+  }
+
+  return (
+    <Sheet title="Where is it now?" dismissible={text === current} onClose={onClose}>
+      <Text tone="soft">Farnod knows the computer by its key, so you need no new code.</Text>
+      <AddressField value={text} error={error} onChangeText={setText} onSubmitEditing={save} />
+      <Button label="Save" variant="primary" onPress={save} />
+    </Sheet>
+  )
+}

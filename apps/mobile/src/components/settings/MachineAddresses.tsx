@@ -1,0 +1,45 @@
+import { formatAddress } from '@farnod/shared/schema'
+import { size, space } from '@farnod/shared/theme'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useLinkState } from '../../hooks/use-link'
+import { addressesOf, type Machine } from '../../services/machine'
+import { Badge, Card, ListRow, Section, Text } from '../ui'
+import { AddressSheet } from './AddressSheet'
+
+type Props = { machine: Machine }
+
+export function MachineAddresses({ machine }: Props) {
+  const isConnected = useLinkState(machine.id) === 'connected'
+  const [editing, setEditing] = useState(false)
+  return (
+    <Section label="Where to reach it" note="Farnod tries each of these, and checks the key there.">
+      <Card layout="rows">
+        {addressesOf(machine)
+          .map(formatAddress)
+          .map((address, index) => (
+            <View key={address} style={styles.row}>
+              <Text variant="code" selectable style={styles.address}>
+                {address}
+              </Text>
+              {index === 0 && isConnected && <Badge label="In use" />}
+            </View>
+          ))}
+        <ListRow title="Edit the address" onPress={() => setEditing(true)} />
+      </Card>
+      {editing && <AddressSheet machineId={machine.id} onClose={() => setEditing(false)} />}
+    </Section>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  address: { flex: 1, minWidth: 0 },
+})

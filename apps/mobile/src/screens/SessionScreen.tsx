@@ -1,0 +1,44 @@
+import { DiffReview } from '../components/diff/DiffReview'
+import { SessionHeader } from '../components/session/SessionHeader'
+import { SessionTabs } from '../components/session/SessionTabs'
+import { EmptyState, ItemBoundary, LoadingState, Screen } from '../components/ui'
+import { useLinkState } from '../hooks/use-link'
+import { useSession } from '../hooks/use-session'
+import type { ScreenProps } from '../navigation/types'
+
+function MissingSession({ machineId }: { machineId: string }) {
+  if (useLinkState(machineId) !== 'connected') {
+    return <LoadingState label="Waiting for the computer" />
+  }
+  return (
+    <EmptyState
+      icon="flag-checkered"
+      title="This session is over"
+      message="The computer no longer has it. Go back to see the others."
+    />
+  )
+}
+
+export function SessionScreen({ route, navigation }: ScreenProps<'Session'>) {
+  const { machineId, sessionId, tab = 'conversation' } = route.params
+  const session = useSession(machineId, sessionId)
+  const ids = { machineId, sessionId }
+  return (
+    <Screen header={<SessionHeader {...ids} />}>
+      {session ? (
+        <>
+          <SessionTabs
+            notice={session.notice}
+            tab={tab}
+            onSelect={(selected) => navigation.setParams({ tab: selected })}
+          />
+          <ItemBoundary key={`${machineId} ${sessionId}`} item={tab}>
+            {tab === 'diff' && <DiffReview {...ids} />}
+          </ItemBoundary>
+        </>
+      ) : (
+        <MissingSession machineId={machineId} />
+      )}
+    </Screen>
+  )
+}

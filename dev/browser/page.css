@@ -1,0 +1,62 @@
+body {
+  margin: 0;
+  overflow: hidden;
+  -webkit-font-smoothing: antialiased;
+}
+
+.page {
+  --phone-height: 100dvh;
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  gap: 32px;
+  height: 100dvh;
+}
+
+.page-phone {
+  position: relative;
+  flex: none;
+  width: 100%;
+  height: var(--phone-height);
+  overflow: clip;
+}
+
+/* Sheets are fixed to the window's foot and sized by its height. This box stands in for the window. */
+.page-window {
+  position: absolute;
+  inset: auto 0 0;
+  height: 100dvh;
+  contain: layout;
+}
+
+.page-screen {
+  position: absolute;
+  inset: auto 0 0;
+  display: flex;
+  flex-direction: column;
+  height: var(--phone-height);
+}
+
+.page-side {
+  display: none;
+}
+
+@media (min-width: 900px) {
+  .page:has(.page-side) {
+    --phone-height: min(844px, 100dvh - 32px);
+    background: light-dark(#e9e2ce, #2b261e);
+
+    .page-phone {
+      width: 390px;
+      border-radius: 28px;
+      outline: 2px solid light-dark(#191713, #8a8072);
+    }
+  }
+
+  .page-side {
+    display: block;
+    width: 400px;
+    max-height: var(--phone-height);
+    overflow: auto;
+  }
+}
