@@ -33,10 +33,10 @@ function readItem(item: z.infer<typeof itemSchema>): Entry[] {
     return [{ kind: 'result', result: { callId: item.call_id, text, failed: FAILURE.test(text) } }]
   }
   if (item.call_id || item.role === 'assistant') return [{ kind: 'reply' }]
-  if (item.role !== 'user' && item.type !== 'agent_message') return []
+  const fromUser = item.role === 'user' || item.type === 'agent_message'
   return texts(item.content).flatMap((text): Entry[] => {
     if (text.startsWith('<turn_aborted>')) return [{ kind: 'interruption' }]
-    return !text || CONTEXT.test(text) ? [] : [{ kind: 'prompt', text }]
+    return fromUser && text && !CONTEXT.test(text) ? [{ kind: 'prompt', text }] : []
   })
 }
 
