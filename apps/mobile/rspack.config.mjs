@@ -22,5 +22,11 @@ export default Repack.defineRspackConfig(({ mode }) => ({
       ...Repack.getAssetTransformRules(),
     ],
   },
+  // Libraries try these imports and do without them. Any other warning fails `npm run build`.
+  ignoreWarnings: [
+    /Can't resolve '(expo-font|react-native-vision-camera-worklets)'/,
+    /Can't resolve '@react-native-(vector-icons\/get-image|masked-view\/masked-view)'/,
+    { module: /react-native-reanimated.src.jestUtils/ },
+  ],
   plugins: [new Repack.RepackPlugin()],
 }))

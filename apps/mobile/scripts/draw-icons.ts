@@ -3,6 +3,7 @@ import { mkdirSync, writeFileSync } from 'node:fs'
 import { dirname, join } from 'node:path'
 import { palettes } from '@farnod/shared/theme'
 import { chromium } from '@playwright/test'
+import { chromiumOptions } from '../../../test/support/chromium'
 import { APP_ROOT } from './project'
 
 // On Android's canvas of 108, inside the circle of 66 that every launcher shows.
@@ -68,7 +69,7 @@ function iosColor(hex: string) {
   return { 'color-space': 'srgb', components: { red, green, blue, alpha: '1.000' } }
 }
 
-const browser = await chromium.launch({ executablePath: process.argv[2] })
+const browser = await chromium.launch(chromiumOptions())
 const page = await browser.newPage()
 
 async function writeIosPicture(set: string, filename: string, size: number, inks: Inks) {

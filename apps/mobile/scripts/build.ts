@@ -1,0 +1,68 @@
+// Makes both release bundles and compiles them to bytecode, as Xcode and Gradle would.
+import { readFileSync, rmSync, statSync } from 'node:fs'
+import { createRequire } from 'node:module'
+import { dirname, join, relative } from 'node:path'
+import type { StatsCompilation } from '@rspack/core'
+import {
+  APP_ROOT,
+  PLATFORMS,
+  REACT_NATIVE,
+  bundlePath,
+  reactNative,
+  run,
+  type Platform,
+} from './project'
+
+const HOST = `${process.platform}-${process.arch}`
+const HERMESC_FOLDERS: Record<string, string> = {
+  'darwin-arm64': 'osx-bin',
+  'darwin-x64': 'osx-bin',
+  'linux-x64': 'linux64-bin',
+}
+
+function announce(file: string) {
+  console.log(`${relative(APP_ROOT, file)}: ${(statSync(file).size / 1e6).toFixed(1)} MB`)
+}
+
+async function bundle(platform: Platform) {
+  const folder = dirname(bundlePath(platform))
+  const report = join(folder, 'report.json')
+  rmSync(folder, { recursive: true, force: true })
+  await reactNative('bundle', {
+    platform,
+    dev: 'false',
+    minify: 'false',
+    'bundle-output': bundlePath(platform),
+    json: report,
+    stats: 'errors-warnings',
+  })
+
+  // The command can exit 0 after a failed build, and a missing import can be a mere warning.
+  const { errors = [], warnings = [] }: StatsCompilation = JSON.parse(readFileSync(report, 'utf8'))
+  const faults = [...errors, ...warnings].map((fault) => `${fault.moduleName}\n${fault.message}`)
+  if (faults.length > 0) throw new Error(`The ${platform} bundle has faults:\n${faults.join('\n')}`)
+  rmSync(report)
+  announce(bundlePath(platform))
+}
+
+async function compile(platform: Platform) {
+  const folder = HERMESC_FOLDERS[HOST]
+  if (!folder) return console.log(`Skipped the ${platform} bytecode: ${HOST} has no hermesc.`)
+
+  const hermesc = createRequire(REACT_NATIVE).resolve(`hermes-compiler/hermesc/${folder}/hermesc`)
+  const bytecode = `${bundlePath(platform)}.hbc`
+  await run(hermesc, ['-emit-binary', '-O', '-w', '-out', bytecode, bundlePath(platform)])
+  announce(bytecode)
+}
+
+await Promise.all(
+  PLATFORMS.map(async (platform) => {
+    try {
+      await bundle(platform)
+      await compile(platform)
+    } catch (error) {
+      console.error(error instanceof Error ? error.message : error)
+      process.exitCode = 1
+    }
+  }),
+)
