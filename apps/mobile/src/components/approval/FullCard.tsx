@@ -1,0 +1,60 @@
+import { space } from '@farnod/shared/theme'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import type { Request } from '../../services/request'
+import { column, Footer, Text } from '../ui'
+import { AnswerControls } from './AnswerControls'
+import { Fact } from './Fact'
+import { noteLayoutShift } from './layout-shifts'
+import { RequestContent } from './RequestContent'
+import { RequestFrame } from './RequestFrame'
+import { RequestStatus } from './RequestStatus'
+import { useCard } from './use-card'
+
+type Props = { machineId: string; request: Request }
+
+export function FullCard(card: Props) {
+  const { body, absence, form, options, denyEffect } = useCard(card.machineId, card.request)
+  const { height } = useWindowDimensions()
+  return (
+    <>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[column, styles.content]}
+        onLayout={noteLayoutShift}
+      >
+        <RequestFrame {...card}>
+          {body ? (
+            <RequestContent {...card} body={body} form={form} layout="full" />
+          ) : (
+            <Text tone="soft">{absence}</Text>
+          )}
+        </RequestFrame>
+        {denyEffect && (
+          <View style={styles.denial}>
+            <Fact label="If you deny">
+              <Text>{denyEffect}</Text>
+            </Fact>
+          </View>
+        )}
+      </ScrollView>
+      <Footer>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={{ maxHeight: height / 2 }}
+          contentContainerStyle={styles.actions}
+        >
+          <RequestStatus {...card} />
+          {options && <AnswerControls {...card} options={options} form={form} />}
+        </ScrollView>
+      </Footer>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.md, paddingBottom: space.lg },
+  denial: { paddingHorizontal: 14 },
+  actions: { gap: space.sm },
+})

@@ -1,0 +1,30 @@
+import type { Reason } from '@farnod/shared/schema'
+import { reveal } from '@farnod/shared/text'
+import { space, typeStyles } from '@farnod/shared/theme'
+import { StyleSheet, View } from 'react-native'
+import { Text, TierShape } from '../ui'
+
+type Props = { reasons: Reason[]; variant: 'body' | 'small' }
+
+export function ReasonList({ reasons, variant }: Props) {
+  return (
+    <View role="list">
+      {reasons.map(({ text, tier }, index) => (
+        <View key={index} role="listitem" style={styles.reason}>
+          <View style={[styles.bullet, { height: typeStyles[variant].lineHeight }]}>
+            <TierShape tier={tier} size={9} />
+          </View>
+          <Text variant={variant} style={styles.text}>
+            {reveal(text)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  reason: { flexDirection: 'row', gap: space.sm },
+  bullet: { justifyContent: 'center' },
+  text: { flex: 1 },
+})

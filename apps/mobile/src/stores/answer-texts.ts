@@ -1,0 +1,42 @@
+import * as z from 'zod/mini'
+import { create } from 'zustand'
+import { without } from '../services/records'
+import type { Runtime } from '../services/runtime'
+
+const textsSchema = z.object({ note: z.string(), replies: z.record(z.string(), z.string()) })
+export type AnswerTexts = z.infer<typeof textsSchema>
+
+const stateSchema = z.record(z.string(), z.record(z.string(), textsSchema))
+
+const NOTHING_TYPED: AnswerTexts = { note: '', replies: {} }
+
+/** What the user typed on a card and the agent doesn't have yet, by machine and request. */
+const useAnswerTextStore = create<z.infer<typeof stateSchema>>(() => ({}))
+
+export function useAnswerTexts(machineId: string, requestId: string): AnswerTexts {
+  return useAnswerTextStore((state) => state[machineId]?.[requestId] ?? NOTHING_TYPED)
+}
+
+export function keepAnswerTexts(machineId: string, requestId: string, texts: AnswerTexts) {
+  useAnswerTextStore.setState((state) => ({
+    [machineId]: { ...state[machineId], [requestId]: texts },
+  }))
+}
+
+export function dropAnswerTexts(machineId: string, requestId: string) {
+  const texts = useAnswerTextStore.getState()[machineId]
+  if (texts?.[requestId]) useAnswerTextStore.setState({ [machineId]: without(texts, requestId) })
+}
+
+export function startAnswerTexts({ hub, storage }: Runtime) {
+  storage.bind(useAnswerTextStore, {
+    key: 'answer-texts',
+    label: 'the notes that you typed',
+    version: 1,
+    schema: stateSchema,
+    kind: 'user',
+  })
+  hub.on('machine.forgotten', (machineId) =>
+    useAnswerTextStore.setState((state) => without(state, machineId), true),
+  )
+}
