@@ -1,4 +1,5 @@
 import { AppProviders } from './AppProviders'
+import { Alerts } from './components/notifications/Alerts'
 import { RootNavigator } from './navigation/RootNavigator'
 import type { DeviceServices } from './services/device'
 import { ThemeProvider } from './theme/ThemeProvider'
@@ -10,6 +11,7 @@ export function App({ device }: Props) {
     <ThemeProvider>
       <AppProviders device={device}>
         <RootNavigator />
+        <Alerts />
       </AppProviders>
     </ThemeProvider>
   )

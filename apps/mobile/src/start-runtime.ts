@@ -5,10 +5,17 @@ import type { Runtime } from './services/runtime'
 import { createStorage } from './services/storage'
 import { startAnswerTexts } from './stores/answer-texts'
 import { startApprovals } from './stores/approvals'
+import { startDiffs } from './stores/diffs'
+import { startDrafts } from './stores/drafts'
 import { markKeyTrouble, startLinks } from './stores/links'
 import { connectMachine, startMachines, useMachineStore } from './stores/machines'
 import { showNotice, startNotices } from './stores/notices'
+import { startOutbox } from './stores/outbox'
+import { startPush } from './stores/push'
 import { startSessions } from './stores/sessions'
+import { startTemplates } from './stores/templates'
+import { startTimelines } from './stores/timelines'
+import { startUnstagedComments } from './stores/unstaged-comments'
 
 const VAULT_RETRY_MS = 3000
 
@@ -20,6 +27,13 @@ const STORES: ((runtime: Runtime) => unknown)[] = [
   startSessions,
   startApprovals,
   startAnswerTexts,
+  startTimelines,
+  startDrafts,
+  startOutbox,
+  startTemplates,
+  startPush,
+  startDiffs,
+  startUnstagedComments,
 ]
 
 /** iOS is merely 'inactive' under its biometric prompt, which must not cost an answer its link. */

@@ -1,6 +1,9 @@
+import { Conversation } from '../components/conversation/Conversation'
+import { Conversation } from '../components/conversation/Conversation'
 import { DiffReview } from '../components/diff/DiffReview'
 import { SessionHeader } from '../components/session/SessionHeader'
 import { SessionTabs } from '../components/session/SessionTabs'
+import { Terminal } from '../components/terminal/Terminal'
 import { EmptyState, ItemBoundary, LoadingState, Screen } from '../components/ui'
 import { useLinkState } from '../hooks/use-link'
 import { useSession } from '../hooks/use-session'
@@ -33,7 +36,10 @@ export function SessionScreen({ route, navigation }: ScreenProps<'Session'>) {
             onSelect={(selected) => navigation.setParams({ tab: selected })}
           />
           <ItemBoundary key={`${machineId} ${sessionId}`} item={tab}>
+            {tab === 'conversation' && <Conversation {...ids} />}
+            {tab === 'conversation' && <Conversation {...ids} />}
             {tab === 'diff' && <DiffReview {...ids} />}
+            {tab === 'terminal' && <Terminal {...ids} />}
           </ItemBoundary>
         </>
       ) : (

@@ -1,3 +1,4 @@
+import { StrandedTexts } from '../components/compose/StrandedTexts'
 import { About } from '../components/settings/About'
 import { SettingsMenu } from '../components/settings/SettingsMenu'
 import { PageTitle, Screen } from '../components/ui'
@@ -6,6 +7,7 @@ export function SettingsScreen() {
   return (
     <Screen scroll header={<PageTitle title="Settings" />}>
       <SettingsMenu />
+      <StrandedTexts />
       <About />
     </Screen>
   )
