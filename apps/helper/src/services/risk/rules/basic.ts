@@ -43,14 +43,6 @@ export const showsSecret: Rule = (call) => {
   call.carries('token')
 }
 
-/** Like a path outside the project, this is no reason to fear a grant for a plain install. */
-export const globalInstall: Rule = (call) => {
-  const supposed =
-    call.open && !call.options.has('-g', '--global') && / i(nstall)?$| add$/.test(call.name)
-  if (supposed) call.writes()
-  else call.destroys('Changes the software installed on the computer')
-}
-
 export const systemInstall = destroy('Changes the software installed on the computer')
 export const installs = write("Changes the project's packages")
 export const publishes = destroy('Publishes or withdraws a package')

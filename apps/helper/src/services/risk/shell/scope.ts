@@ -22,6 +22,7 @@ export type Review = {
   findings: Findings
   budget: Budget
   open: boolean
+  knows(program: string): boolean
   runProgram(invocation: Invocation): Value
   runScript(script: Arg, scope: Scope, input: Input | null): Value
 }

@@ -1,12 +1,53 @@
 import type { Rule } from '../rules/call'
 import { wordSet } from '../value'
+import { archives } from './archives'
+import { builds } from './builds'
 import { builtins } from './builtins'
+import { clouds } from './clouds'
+import { containers } from './containers'
+import { databases } from './databases'
 import { files } from './files'
+import { forges } from './forges'
+import { versionControl } from './git'
+import { guards } from './guards'
+import { interpreters } from './interpreters'
+import { javascript } from './javascript'
+import { languages } from './languages'
+import { network } from './network'
+import { packages } from './packages'
+import { python } from './python'
+import { search } from './search'
+import { secrets } from './secrets'
+import { system } from './system'
+import { text } from './text'
 import { wrappers } from './wrappers'
 
-export const FAMILIES = [builtins, files, wrappers]
+export const FAMILIES = [
+  archives,
+  builds,
+  builtins,
+  clouds,
+  containers,
+  databases,
+  files,
+  forges,
+  versionControl,
+  guards,
+  interpreters,
+  javascript,
+  languages,
+  network,
+  packages,
+  python,
+  search,
+  secrets,
+  system,
+  text,
+  wrappers,
+]
 
-const VERSIONED = /^(python|pypy|pip|ruby|php|perl|lua|node|gcc|g\+\+|clang|bash|zsh)-?[\d.]+$/
+const VERSIONED =
+  /^(python|pypy|pip|ruby|php|perl|lua|node|gcc|g\+\+|clang|bash|zsh)(?=-?[\d.]+$)|^(mkfs|fsck|newfs)(?=[._])/
 
 let tools: Map<string, Rule> | undefined
 
@@ -17,5 +58,5 @@ export function findTool(name: string): Rule | undefined {
       [...wordSet(names)].map((known) => [known, rule] as const),
     ),
   )
-  return tools.get(name) ?? tools.get(VERSIONED.exec(name)?.[1] ?? '')
+  return tools.get(name) ?? tools.get(VERSIONED.exec(name)?.[0] ?? '')
 }

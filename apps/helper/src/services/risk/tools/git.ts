@@ -1,0 +1,253 @@
+import { all, configures, destroy, dryRun, hook, inert, output, query } from '../rules/basic'
+import { showsSecret, uploads, wrapper, write, type Family } from '../rules/basic'
+import { lineWrapper } from '../rules/basic'
+import type { Rule } from '../rules/call'
+import { cases } from '../rules/cases'
+import { withText, wordSet } from '../value'
+import { appliesPatch } from './archives'
+import { gitConfig, rateSetting } from './git-config'
+
+const discards = destroy('Discards uncommitted changes')
+const rewrites = destroy('Rewrites history')
+const prunes = destroy("Deletes git's means of recovery")
+const movesBranch = destroy('Overwrites a branch')
+const changesRepo = write('Changes the repository')
+const switches = write('Switches branches')
+const fetches = write('Fetches from a remote')
+
+const PATH_NAMES = wordSet('src lib app apps packages tests Makefile Dockerfile Gemfile LICENSE')
+const LOOKS_LIKE_PATH = /^\.|^:|^\/|[*?]|\/$|\.(?!x$)[a-z]\w{0,9}$|^(src|lib|app|packages)\//i
+
+const shows: Rule = (call) => {
+  output('--output')(call)
+  if (call.options.surely('--stat', '--name-only', '--name-status', '--oneline')) return
+  call.reads(
+    call.operands
+      .map((arg) => withText(arg, arg.text.replace(/^[^:]*:(?![!^(])/, '')))
+      .filter(({ text }) => text[0] !== ':'),
+  )
+  call.carries('files')
+}
+
+const checkout = cases(
+  {
+    '-f|--force|-p|--patch|--ours|--theirs|--pathspec-from-file': discards,
+    '* --': discards,
+    '-B': movesBranch,
+    '-b|--orphan|-t|--track|--detach': switches,
+    '* *': discards,
+    '': (call) => {
+      const target = call.operands[0]?.text ?? ''
+      const isPath = LOOKS_LIKE_PATH.test(target) || PATH_NAMES.has(target)
+      return isPath ? discards(call) : switches(call)
+    },
+  },
+  '-b -B --orphan',
+)
+
+const push = cases(
+  {
+    '-n|--dry-run': dryRun,
+    '-f|--force|--force-with-lease|--force-if-includes|--mirror': destroy(
+      'Overwrites history on the remote',
+    ),
+    '-d|--delete|--prune': destroy('Deletes branches or tags on the remote'),
+    '': (call) => {
+      call.writes('Pushes commits')
+      hook('--receive-pack', '--exec')(call)
+      for (const { text } of call.operands) {
+        if (text.startsWith('+')) call.destroys('Overwrites history on the remote')
+        if (text.startsWith(':')) call.destroys('Deletes branches or tags on the remote')
+        if (/:\/\/|^\w+@[\w.-]+:/.test(text))
+          call.destroys('Sends the repository to an address that is no saved remote')
+      }
+    },
+  },
+  '-o --push-option --repo',
+)
+
+const LISTING = '--contains --no-contains --merged --no-merged --points-at --sort --format'
+const LISTS = '-l|--list|--contains|--no-contains|--merged|--no-merged|--points-at'
+
+const subcommands = cases({
+  [`status|ls-files|ls-tree|rev-list|describe|shortlog|name-rev|merge-base|for-each-ref|show-ref|
+    show-branch|count-objects|check-ignore|check-attr|check-ref-format|check-mailmap|cherry|var|
+    verify-commit|verify-tag|verify-pack|version|help|patch-id|stripspace|merge-tree|column`]:
+    inert,
+  'diff|show|cat-file|blame|annotate|range-diff|diff-tree|diff-files|diff-index': shows,
+  'log|whatchanged': cases({ '-p|--patch': shows, '': output('--output') }, '-S -G --grep'),
+  grep: hook('-O', '--open-files-in-pager'),
+  'rev-parse': (call) => {
+    const { projectRoot } = call.scope.review.place
+    if (call.options.has('--show-toplevel')) call.prints({ text: projectRoot })
+    if (call.options.has('--git-dir', '--git-common-dir', '--git-path', '--absolute-git-dir')) {
+      call.prints({ text: `${projectRoot}/.git` })
+    }
+  },
+  fsck: cases({ '--lost-found': changesRepo, '': inert }),
+  'hash-object': cases({ '-w': changesRepo, '': inert }),
+  config: gitConfig,
+  'add|stage': cases({ '-n|--dry-run': inert, '': write('Stages changes') }),
+  commit: write('Makes a commit'),
+  push,
+  checkout,
+  switch: cases(
+    { '-f|--force|--discard-changes': discards, '-C|--force-create': movesBranch, '': switches },
+    '-c',
+  ),
+  restore: cases({ '-S|--staged !-W|--worktree': write('Unstages changes'), '': discards }, '-s'),
+  reset: cases({
+    '--hard|--merge': discards,
+    '': write('Moves the branch or unstages, keeping the files'),
+  }),
+  clean: cases({ '-n|--dry-run': inert, '': destroy('Deletes untracked files') }, '-e --exclude'),
+  rm: cases({
+    '-n|--dry-run': inert,
+    '--cached': write('Stops tracking files'),
+    '': (call) => call.destroys(`Deletes ${call.list(call.operands)}`),
+  }),
+  mv: (call) => call.runs([call.word('mv'), ...call.args]),
+  branch: cases(
+    {
+      '-d|-D|--delete': destroy('Deletes a branch'),
+      '-f|--force|-C': movesBranch,
+      '* * -M': movesBranch,
+      '-m|-M|-c|-u|--move|--copy|--set-upstream-to|--unset-upstream|--edit-description':
+        changesRepo,
+      [LISTS]: inert,
+      $: inert,
+      '': write('Creates a branch'),
+    },
+    LISTING,
+  ),
+  tag: cases(
+    {
+      '-d|--delete': destroy('Deletes a tag'),
+      '-f|--force': destroy('Overwrites a tag'),
+      [`${LISTS}|-n|-v|--verify`]: inert,
+      $: inert,
+      '': write('Creates a tag'),
+    },
+    `${LISTING} -m -F`,
+  ),
+  stash: cases(
+    {
+      'list|show': output('--output'),
+      'drop|clear': destroy('Deletes stashed changes'),
+      '': write('Stashes or brings back changes'),
+    },
+    '-m --message',
+  ),
+  remote: cases({
+    'remove|rm': destroy('Removes a remote'),
+    'show * !-n': query,
+    'show|get-url': inert,
+    $: inert,
+    '': changesRepo,
+  }),
+  worktree: cases({
+    list: inert,
+    'remove|prune !-n|--dry-run': destroy('Deletes a worktree'),
+    '': changesRepo,
+  }),
+  submodule: cases({
+    'status|summary': inert,
+    foreach: lineWrapper(),
+    deinit: destroy("Deletes a submodule's files"),
+    'update -f|--force': discards,
+    $: inert,
+    '': changesRepo,
+  }),
+  reflog: cases({ 'expire|delete|drop': prunes, '': output('--output') }),
+  notes: cases({
+    'list|show': inert,
+    'remove|prune': destroy('Deletes notes'),
+    $: inert,
+    '': changesRepo,
+  }),
+  bisect: cases({ 'log|view|visualize': inert, run: all(changesRepo, wrapper()), '': changesRepo }),
+  rebase: cases({
+    '--skip': destroy('Drops a commit'),
+    '': all(write('Rebases commits'), hook('-x', '--exec')),
+  }),
+  apply: cases({ '--check|--stat|--numstat|--summary !--apply': inert, '': appliesPatch }),
+  'symbolic-ref': cases({ '-d|--delete': movesBranch, '* $': inert, '': changesRepo }),
+  'sparse-checkout': cases({ list: inert, '': changesRepo }),
+  'fetch|pull|clone': all(fetches, hook('--upload-pack')),
+  'ls-remote': all(query, hook('--upload-pack')),
+  'difftool|mergetool': all(changesRepo, hook('-x', '--extcmd')),
+  'archive|format-patch': all(
+    write('Exports from the repository'),
+    output('-o', '--output'),
+    (call) => call.carries('files'),
+  ),
+  bundle: cases({
+    'verify|list-heads': inert,
+    '': all(changesRepo, (call) => call.carries('files')),
+  }),
+  'filter-branch|filter-repo': rewrites,
+  'update-ref': destroy('Overwrites or deletes a ref'),
+  gc: cases({ '--prune|--aggressive': prunes, '': changesRepo }),
+  prune: cases({ '-n|--dry-run': inert, '': prunes }),
+  'read-tree|checkout-index': cases({ '-u|--reset|-f|--force': discards, '': changesRepo }),
+  lfs: cases({
+    'ls-files|status|env|version': inert,
+    'track $': inert,
+    'migrate import|export': rewrites,
+    'install|uninstall': destroy('Changes git hooks'),
+  }),
+  maintenance: cases({ 'start|register|stop|unregister': configures, '': changesRepo }),
+  credential: showsSecret,
+  'send-email': uploads,
+  'merge|revert|cherry-pick|am|init|update-index|repack|pack-refs|rerere|subtree': changesRepo,
+  $: inert,
+})
+
+const git: Rule = (given) => {
+  const parsed = given.valued('-C -c --git-dir --work-tree --namespace --config-env', true)
+  const call = parsed.within(parsed.options.values('-C', '--work-tree'))
+  for (const setting of call.options.values('-c')) {
+    const [name = '', ...value] = setting.text.split('=')
+    rateSetting(call, name, withText(setting, value.join('=')))
+  }
+  if (call.options.values('--exec-path', '--config-env').length > 0) {
+    call.destroys("Has git run code that isn't shown")
+  }
+  subcommands(call.with(call.operands).valued(''))
+}
+
+const changesHooks = destroy('Changes git hooks')
+
+export const versionControl: Family = {
+  'git hub yadm': git,
+  'git-filter-repo bfg': rewrites,
+  tig: inert,
+  'hg sl': cases({
+    'status|st|log|diff|cat|annotate|blame|summary|id|heads|branches|tags|root|paths|files': inert,
+    'revert|strip|purge|rollback': discards,
+    'update|up|checkout|goto -C|--clean': discards,
+    'push !-f|--force': write('Pushes commits'),
+    'commit|ci': write('Makes a commit'),
+  }),
+  svn: cases({
+    'status|st|diff|info !-u': inert,
+    revert: discards,
+    'commit|ci|cleanup !--remove-unversioned': changesRepo,
+  }),
+  jj: cases(
+    {
+      'status|st|log|diff|show|root|evolog': inert,
+      'op|bookmark|file|config log|list|show': inert,
+      'abandon|restore': discards,
+      'git push !--deleted': write('Pushes commits'),
+      'describe|commit|new': changesRepo,
+    },
+    '-r -m -R',
+  ),
+  'pre-commit prek lefthook overcommit': cases({
+    'install|uninstall|add|autoupdate': changesHooks,
+    '--install|--uninstall': changesHooks,
+    run: write(),
+  }),
+  'husky husky-init simple-git-hooks': changesHooks,
+}

@@ -1,0 +1,69 @@
+import {
+  all,
+  cleans,
+  destroy,
+  dryRun,
+  inert,
+  query,
+  systemInstall,
+  write,
+  type Family,
+} from '../rules/basic'
+import { cases } from '../rules/cases'
+import { byVerbs } from '../rules/unknown'
+
+export const packages: Family = {
+  brew: cases({
+    'list|ls|leaves|deps|uses|config|doctor|desc|shellenv|missing|help|commands': inert,
+    '--prefix|--cellar|--cache|--repository|--repo !-f|--force': cases({
+      '* *': systemInstall,
+      '': inert,
+    }),
+    'services|tap $': inert,
+    'services|bundle list|info|check': inert,
+    'info|search|outdated|home|fetch': query,
+    'bundle dump': write(),
+    services: destroy('Starts, stops or changes a service'),
+    '-n|--dry-run': dryRun,
+    '': systemInstall,
+  }),
+  'apt apt-get aptitude apt-mark': cases(
+    {
+      'list|show|search|policy|depends|rdepends|showmanual|showhold': inert,
+      '-s|--simulate|--dry-run': dryRun,
+      'download|source|changelog': query,
+      '': systemInstall,
+    },
+    '-o -t',
+  ),
+  'apt-cache dpkg-query': inert,
+  dpkg: cases({
+    '-i|-r|-P|--install|--remove|--purge|--configure': systemInstall,
+    '-l|-L|-s|-S|-c|-I|--list|--listfiles|--status|--search|--print-architecture|--get-selections':
+      inert,
+    '': systemInstall,
+  }),
+  rpm: cases({ '-q|--query|-V': inert, '': systemInstall }),
+  'pacman yay paru': cases({ '-Q|--query': inert, '-S -s|-i !-y|-u': inert, '': systemInstall }),
+  'dnf yum microdnf zypper apk snap flatpak port pkg mas choco winget scoop': cases({
+    'list|info|search|provides|repolist|installed|find|check-update|outdated': query,
+    '': systemInstall,
+  }),
+  softwareupdate: cases({ '-l|--list|--history !-i|--install': query, '': systemInstall }),
+  'add-apt-repository apt-key dpkg-reconfigure installer emerge easy_install nix-channel':
+    systemInstall,
+  'nix-env': cases({ '-q|--query': inert, '': systemInstall }),
+  'nix-collect-garbage': cleans,
+  nix: cases({
+    'profile install|add|remove|upgrade': systemInstall,
+    'store gc|delete': cleans,
+    'develop|shell': all(write(), (call) => {
+      const at = call.args.findIndex(({ text }) => text === '-c' || text === '--command')
+      call.runs(at < 0 ? [] : call.args.slice(at + 1))
+    }),
+    run: (call) =>
+      byVerbs(
+        call.with(call.args.map((arg) => ({ ...arg, text: arg.text.replace(/^[^#]*#/, '') }))),
+      ),
+  }),
+}
