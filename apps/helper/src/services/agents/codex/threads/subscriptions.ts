@@ -1,0 +1,72 @@
+import type { Connection } from '../server/connection'
+import { attempt, patiently } from '../server/errors'
+import type { Turn } from '../wire/thread'
+import { isBusy, type Thread } from './thread'
+
+type Listener = {
+  /** Whether an idle thread has something left to report. */
+  lingers(thread: Thread): boolean
+  /** `missedTurns` began while the helper wasn't subscribed, and `turn` is the latest of all. */
+  joined(thread: Thread, turn: Turn | undefined, missedTurns: number): void
+}
+
+type Subscription = { active: boolean; missedTurns: number; work: Promise<void> }
+
+/** Follows a thread only while it works: a subscriber keeps it loaded, and tied to its old TUI. */
+export class Subscriptions {
+  private readonly byThread = new WeakMap<Thread, Subscription>()
+
+  constructor(
+    private readonly connection: Connection,
+    private readonly listener: Listener,
+  ) {}
+
+  /** A short turn can be over before the helper has joined, and must be fetched all the same. */
+  turnBegan(thread: Thread): void {
+    const subscription = this.of(thread)
+    if (!subscription.active) subscription.missedTurns++
+  }
+
+  /** Resolves once the subscription matches the thread's state. */
+  update(thread: Thread): Promise<void> {
+    const subscription = this.of(thread)
+    subscription.work = subscription.work.then(() =>
+      attempt('subscribing to a Codex session', this.adjust(thread, subscription)),
+    )
+    return subscription.work
+  }
+
+  /** The server replays open requests after its reply to a resume, and before that to the next. */
+  async awaitReplay(thread: Thread): Promise<void> {
+    await this.update(thread)
+    if (thread.status !== 'waiting' || !this.of(thread).active) return
+    await this.connection.call('thread/resume', { threadId: thread.id, excludeTurns: true })
+  }
+
+  private of(thread: Thread): Subscription {
+    const fresh = { active: false, missedTurns: 0, work: Promise.resolve() }
+    const subscription = this.byThread.get(thread) ?? fresh
+    this.byThread.set(thread, subscription)
+    return subscription
+  }
+
+  private async adjust(thread: Thread, subscription: Subscription): Promise<void> {
+    const { id: threadId, record, status, turn } = thread
+    const hasNews = isBusy(thread) || turn !== null || subscription.missedTurns > 0
+    // Resuming an unloaded thread would load it again.
+    const wanted = status !== 'unloaded' && (hasNews || this.listener.lingers(thread))
+    if (wanted === subscription.active) return
+    if (!wanted) {
+      subscription.active = false
+      await this.connection.call('thread/unsubscribe', { threadId })
+      return
+    }
+
+    const page = record.ephemeral ? null : { limit: 1, itemsView: 'full' }
+    const query = { threadId, excludeTurns: true, initialTurnsPage: page }
+    const { initialTurnsPage } = await patiently(() => this.connection.call('thread/resume', query))
+    const { missedTurns } = subscription
+    Object.assign(subscription, { active: true, missedTurns: 0 })
+    this.listener.joined(thread, initialTurnsPage?.data[0], missedTurns)
+  }
+}
