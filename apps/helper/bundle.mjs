@@ -23,6 +23,7 @@ export async function bundleHelper(entry, outfile) {
     minifySyntax: true,
     minifyWhitespace: true,
     lineLimit: 200,
+    define: { __filename: 'import.meta.filename' },
     banner: { js: PREAMBLE },
     write: false,
   })

@@ -4,6 +4,7 @@ import { reportToStarter } from '../control/background'
 import { errorCode, Problem } from '../problem'
 import type { Surroundings } from '../surroundings'
 import { HELPER_VERSION } from '../version'
+import { doctorCommand } from './doctor'
 import { EXIT_CODES } from './output'
 import { pairCommand } from './pair'
 import { phonesCommand } from './phones'
@@ -43,6 +44,7 @@ export async function runCli(surroundings: Surroundings): Promise<void> {
     statusCommand(),
     phonesCommand(surroundings),
     unpairCommand(surroundings),
+    doctorCommand(surroundings),
   ]
   for (const command of commands) program.addCommand(command.copyInheritedSettings(program))
 
