@@ -6,7 +6,7 @@ import { rateChange, rateRead } from './paths/effects'
 import { resolvePath } from './paths/zones'
 import { alarmIn, wordsOf } from './rules/verbs'
 import type { Place } from './subject'
-import { wordSet } from './value'
+import { quoteWord, wordSet } from './value'
 
 const MAX_FIELDS = 2000
 const MAX_CHECKED_LENGTH = 64 * 1024
@@ -30,8 +30,7 @@ function fieldsOf(input: unknown): [string, string][] | null {
   for (const [key, value] of pending) {
     if (typeof value === 'string') fields.push([key, value])
     else if (Array.isArray(value) && COMMAND_FIELD.test(key)) {
-      const words = value.map((word) => `'${String(word).replaceAll("'", `'\\''`)}'`)
-      fields.push([key, words.join(' ')])
+      fields.push([key, value.map((word) => quoteWord(String(word))).join(' ')])
     } else if (typeof value === 'object' && value !== null) {
       for (const [name, inner] of Object.entries(value)) {
         if (pending.push([Array.isArray(value) ? key : name, inner]) > MAX_FIELDS) return null

@@ -56,3 +56,7 @@ export function joinArgs(args: Arg[]): Arg | undefined {
 export function wordSet(words: string): Set<string> {
   return new Set(words.match(/\S+/g))
 }
+
+export function quoteWord(word: string): string {
+  return `'${word.replaceAll("'", `'\\''`)}'`
+}
