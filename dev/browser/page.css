@@ -55,7 +55,6 @@ body {
 
   .page-side {
     display: block;
-    width: 400px;
     max-height: var(--phone-height);
     overflow: auto;
   }

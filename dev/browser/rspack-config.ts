@@ -57,7 +57,7 @@ export function browserConfig({ mode, outputPath, demo = false }: BrowserBuild):
       ],
     },
     plugins: [
-      new rspack.DefinePlugin({ __DEV__: mode === 'development' }),
+      new rspack.DefinePlugin({ __DEV__: mode === 'development', global: 'globalThis' }),
       new rspack.HtmlRspackPlugin({ template: here('index.html') }),
     ],
   }

@@ -3,6 +3,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 
 export type SessionTab = 'conversation' | 'diff' | 'terminal'
 
+export type MachineSheet = 'address' | 'rename' | 'remove'
+
 export type TabParams = { Home: undefined; Settings: undefined }
 
 export type StackParams = {
@@ -12,7 +14,7 @@ export type StackParams = {
   Approval: { machineId: string; approvalId: string }
   /** `unrevoked` is a machine that was just removed, but couldn't be told so. */
   Machines: { unrevoked?: { name: string; phoneId: string } } | undefined
-  Machine: { machineId: string }
+  Machine: { machineId: string; sheet?: MachineSheet }
   Templates: undefined
   Notifications: undefined
 }

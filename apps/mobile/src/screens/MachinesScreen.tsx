@@ -3,6 +3,9 @@ import { Banner, Button, Card, EmptyState, Header, Screen } from '../components/
 import { useMachines } from '../hooks/use-machine'
 import type { ScreenProps } from '../navigation/types'
 
+/** As `farnod phones` lists it. */
+const SHORT_ID_LENGTH = 8
+
 export function MachinesScreen({ route, navigation }: ScreenProps<'Machines'>) {
   const machines = useMachines()
   const unrevoked = route.params?.unrevoked
@@ -21,7 +24,7 @@ export function MachinesScreen({ route, navigation }: ScreenProps<'Machines'>) {
           role="status"
           tone="warning"
           text={`${unrevoked.name} is removed from this phone, but couldn't be told`}
-          detail={`To take this phone off its list, run \`farnod unpair ${unrevoked.phoneId}\` on the computer.`}
+          detail={`To take this phone off its list, run \`farnod unpair ${unrevoked.phoneId.slice(0, SHORT_ID_LENGTH)}\` on the computer.`}
           onDismiss={() => navigation.setParams({ unrevoked: undefined })}
         />
       )}

@@ -1,5 +1,4 @@
 import { Conversation } from '../components/conversation/Conversation'
-import { Conversation } from '../components/conversation/Conversation'
 import { DiffReview } from '../components/diff/DiffReview'
 import { SessionHeader } from '../components/session/SessionHeader'
 import { SessionTabs } from '../components/session/SessionTabs'
@@ -36,7 +35,6 @@ export function SessionScreen({ route, navigation }: ScreenProps<'Session'>) {
             onSelect={(selected) => navigation.setParams({ tab: selected })}
           />
           <ItemBoundary key={`${machineId} ${sessionId}`} item={tab}>
-            {tab === 'conversation' && <Conversation {...ids} />}
             {tab === 'conversation' && <Conversation {...ids} />}
             {tab === 'diff' && <DiffReview {...ids} />}
             {tab === 'terminal' && <Terminal {...ids} />}

@@ -5,6 +5,7 @@ import { useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { column, ItemBoundary } from '../ui'
 import type { FleetItem } from './fleet-items'
+import { FleetTitle } from './FleetTitle'
 import { MachineHeading } from './MachineHeading'
 import { ProjectHeading } from './ProjectHeading'
 import { SessionRow } from './SessionRow'
@@ -39,6 +40,7 @@ export function Fleet() {
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={typeOf}
+      ListHeaderComponent={FleetTitle}
       maintainVisibleContentPosition={FREE_POSITION}
       contentContainerStyle={styles.content}
     />

@@ -29,7 +29,7 @@ export const MachineHeading = memo(function MachineHeading({ machineId, name, is
           <LinkStatus machineId={machineId} />
         </Pressable>
       </View>
-      <LinkBanner key={machineId} machineId={machineId} style={styles.block} />
+      <LinkBanner machineId={machineId} style={styles.block} />
       {isEmpty && !outOfReach && (
         <Card style={[styles.block, styles.empty]}>
           <Text variant="strong">No sessions</Text>

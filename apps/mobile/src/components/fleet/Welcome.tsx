@@ -1,43 +1,45 @@
 import { space } from '@farnod/shared/theme'
 import { useNavigation } from '@react-navigation/native'
-import { StyleSheet, View } from 'react-native'
-import { Button, Card, ListRow, Logo, Section, Span, Text } from '../ui'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { Button, Card, column, ListRow, Logo, Section, Span, Text } from '../ui'
 
 export function Welcome() {
   const navigation = useNavigation()
   return (
-    <View style={styles.welcome}>
-      <View style={styles.logo}>
-        <Logo size={72} />
-      </View>
-      <View>
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1.3} style={styles.name}>
-          Farnod
-        </Text>
-        <Text>
-          Answer your coding agents from your phone. It talks straight to your computer, and your
-          code goes nowhere else.
-        </Text>
-      </View>
-      <Section label="What the computer needs">
-        <Card layout="rows">
-          <ListRow
-            icon="connection"
-            title="The Farnod helper"
-            subtitle={
-              <>
-                Run <Span font="code">farnod pair</Span> to show a code
-              </>
-            }
-          />
-          <ListRow icon="console" title="tmux" subtitle="Your agents run inside it" />
-          <ListRow
-            icon="wifi"
-            title="A network path"
-            subtitle="The same Wi-Fi, or your private network"
-          />
-        </Card>
-      </Section>
+    <View style={[column, styles.welcome]}>
+      <ScrollView tabIndex={0} style={styles.scroller} contentContainerStyle={styles.words}>
+        <View style={styles.logo}>
+          <Logo size={72} />
+        </View>
+        <View>
+          <Text role="heading" variant="display" maxFontSizeMultiplier={1.3} style={styles.name}>
+            Farnod
+          </Text>
+          <Text>
+            Answer your coding agents from your phone. It talks straight to your computer, and your
+            code goes nowhere else.
+          </Text>
+        </View>
+        <Section label="What the computer needs">
+          <Card layout="rows">
+            <ListRow
+              icon="connection"
+              title="The Farnod helper"
+              subtitle={
+                <>
+                  Run <Span font="code">farnod pair</Span> to show a code
+                </>
+              }
+            />
+            <ListRow icon="console" title="tmux" subtitle="Your agents run inside it" />
+            <ListRow
+              icon="wifi"
+              title="A network path"
+              subtitle="The same Wi-Fi, or your private network"
+            />
+          </Card>
+        </Section>
+      </ScrollView>
       <Button
         label="Pair a computer"
         icon="qrcode-scan"
@@ -50,16 +52,11 @@ export function Welcome() {
 }
 
 const styles = StyleSheet.create({
-  welcome: {
-    flexGrow: 1,
-    width: '100%',
-    maxWidth: 480,
-    alignSelf: 'center',
-    justifyContent: 'center',
-    gap: space.lg,
-    paddingTop: space.xl,
-  },
+  welcome: { flex: 1, maxWidth: 512, justifyContent: 'center', paddingBottom: space.lg },
+  // On a short screen the words scroll, and the button stays in sight.
+  scroller: { flexGrow: 0 },
+  words: { gap: space.lg, paddingTop: space.xl, paddingBottom: space.sm },
   logo: { marginLeft: -2 },
   name: { fontSize: 44, lineHeight: 50 },
-  pair: { minHeight: 52 },
+  pair: { minHeight: 52, marginTop: space.md },
 })

@@ -1,11 +1,9 @@
 import { space } from '@farnod/shared/theme'
 import { useNavigation } from '@react-navigation/native'
-import { useState } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 import { useLinkState, useLinkText } from '../../hooks/use-link'
 import { linkBlockReason } from '../../services/link/block-reason'
 import { linkOf, useLinkStore, type Link } from '../../stores/links'
-import { AddressSheet } from '../settings/AddressSheet'
 import { Banner, Button } from '../ui'
 import { describeLastSeen } from './last-seen'
 
@@ -24,26 +22,36 @@ export function LinkBanner({ machineId, style }: Props) {
   const state = useLinkState(machineId)
   const text = useLinkText(machineId, describeTrouble)
   const code = useLinkStore((links) => linkOf(links, machineId).fault?.code)
-  const [editing, setEditing] = useState(false)
 
   if (text === null) return null
   if (state === 'connected' || state === 'stale') {
     return <Banner tone="warning" icon="lan-disconnect" text={text} style={style} />
   }
+  const [, headline = text, advice] = /^(.+?)\. (.+)$/.exec(text) ?? []
   if (code !== 'unpaired' && code !== 'wrong_key') {
-    return <Banner tone="offline" text={text} style={style} />
+    return <Banner tone="offline" text={headline} detail={advice} style={style} />
   }
   const remedies = (
     <View style={styles.remedies}>
       {code === 'wrong_key' && (
-        <Button compact label="Edit its address" onPress={() => setEditing(true)} />
+        <Button
+          compact
+          label="Edit its address"
+          onPress={() => navigation.navigate('Machine', { machineId, sheet: 'address' })}
+        />
       )}
       <Button compact label="Pair again" onPress={() => navigation.navigate('Pairing')} />
-      {editing && <AddressSheet machineId={machineId} onClose={() => setEditing(false)} />}
     </View>
   )
   return (
-    <Banner tone="error" icon="key-alert-outline" text={text} action={remedies} style={style} />
+    <Banner
+      tone="error"
+      icon="key-alert-outline"
+      text={headline}
+      detail={advice}
+      action={remedies}
+      style={style}
+    />
   )
 }
 

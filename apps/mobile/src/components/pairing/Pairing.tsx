@@ -32,6 +32,7 @@ export function Pairing({ onPaired }: Props) {
         busy={busy === 'typing'}
         disabled={busy === 'scan'}
         errors={errors}
+        onEdit={(field) => setErrors({ ...errors, [field]: undefined })}
         onSubmit={pairByTyping}
       />
     </>

@@ -9,10 +9,11 @@ type Props = {
   busy: boolean
   disabled: boolean
   errors: PairingErrors
+  onEdit: (field: 'address' | 'code') => void
   onSubmit: (address: string, code: string) => void
 }
 
-export function PairingForm({ busy, disabled, errors, onSubmit }: Props) {
+export function PairingForm({ busy, disabled, errors, onEdit, onSubmit }: Props) {
   const [address, setAddress] = useState('')
   const [code, setCode] = useState('')
   const codeField = useRef<TextInput>(null)
@@ -24,7 +25,10 @@ export function PairingForm({ busy, disabled, errors, onSubmit }: Props) {
         error={errors.address}
         enterKeyHint="next"
         submitBehavior="submit"
-        onChangeText={setAddress}
+        onChangeText={(text) => {
+          setAddress(text)
+          onEdit('address')
+        }}
         onSubmitEditing={() => codeField.current?.focus()}
       />
       <Field
@@ -37,11 +41,20 @@ export function PairingForm({ busy, disabled, errors, onSubmit }: Props) {
         value={code}
         error={errors.code}
         style={styles.code}
-        onChangeText={setCode}
+        onChangeText={(text) => {
+          setCode(text)
+          onEdit('code')
+        }}
         onSubmitEditing={submit}
       />
       {errors.form ? <Banner tone="error" text={errors.form} /> : null}
-      <Button label={busy ? 'Pairing…' : 'Pair'} busy={busy} disabled={disabled} onPress={submit} />
+      <Button
+        label={busy ? 'Pairing…' : 'Pair'}
+        variant={address && code ? 'primary' : 'secondary'}
+        busy={busy}
+        disabled={disabled}
+        onPress={submit}
+      />
     </>
   )
 }

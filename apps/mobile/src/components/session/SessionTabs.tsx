@@ -1,4 +1,5 @@
 import { space } from '@farnod/shared/theme'
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { SessionTab } from '../../navigation/types'
 import { Banner, column, SegmentedTabs } from '../ui'
@@ -12,9 +13,18 @@ const TABS = [
 type Props = { notice: string | null; tab: SessionTab; onSelect: (tab: SessionTab) => void }
 
 export function SessionTabs({ notice, tab, onSelect }: Props) {
+  const [dismissed, setDismissed] = useState<string | null>(null)
+  if (dismissed !== null && dismissed !== notice) setDismissed(null)
   return (
     <View style={[column, styles.tabs]}>
-      {notice ? <Banner role="status" icon="information-outline" text={notice} /> : null}
+      {notice && !dismissed ? (
+        <Banner
+          role="status"
+          icon="information-outline"
+          text={notice}
+          onDismiss={() => setDismissed(notice)}
+        />
+      ) : null}
       <SegmentedTabs tabs={TABS} selected={tab} onSelect={onSelect} />
     </View>
   )

@@ -1,25 +1,24 @@
 import { formatAddress } from '@farnod/shared/schema'
 import { useState } from 'react'
-import { useMachine } from '../../hooks/use-machine'
 import { useRuntime } from '../../hooks/use-runtime'
 import { parseAddress } from '../../services/link/pairing-input'
+import type { Machine } from '../../services/machine'
 import { moveMachine } from '../../stores/machines'
 import { AddressField } from '../pairing/AddressField'
 import { Button, Sheet, Text } from '../ui'
 
-type Props = { machineId: string; onClose: () => void }
+type Props = { machine: Machine; onClose: () => void }
 
-export function AddressSheet({ machineId, onClose }: Props) {
+export function AddressSheet({ machine, onClose }: Props) {
   const runtime = useRuntime()
-  const machine = useMachine(machineId)
-  const current = machine ? formatAddress(machine.address) : ''
+  const current = formatAddress(machine.address)
   const [text, setText] = useState(current)
   const [error, setError] = useState<string | null>(null)
 
   function save() {
     const address = parseAddress(text)
     if (!address.ok) return setError(address.message)
-    moveMachine(runtime, machineId, address.value)
+    moveMachine(runtime, machine.id, address.value)
     onClose()
   }
 

@@ -1,17 +1,14 @@
 import { formatAddress } from '@farnod/shared/schema'
 import { size, space } from '@farnod/shared/theme'
-import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useLinkState } from '../../hooks/use-link'
 import { addressesOf, type Machine } from '../../services/machine'
 import { Badge, Card, ListRow, Section, Text } from '../ui'
-import { AddressSheet } from './AddressSheet'
 
-type Props = { machine: Machine }
+type Props = { machine: Machine; onEdit: () => void }
 
-export function MachineAddresses({ machine }: Props) {
+export function MachineAddresses({ machine, onEdit }: Props) {
   const isConnected = useLinkState(machine.id) === 'connected'
-  const [editing, setEditing] = useState(false)
   return (
     <Section label="Where to reach it" note="Farnod tries each of these, and checks the key there.">
       <Card layout="rows">
@@ -25,9 +22,8 @@ export function MachineAddresses({ machine }: Props) {
               {index === 0 && isConnected && <Badge label="In use" />}
             </View>
           ))}
-        <ListRow title="Edit the address" onPress={() => setEditing(true)} />
+        <ListRow title="Edit the address" onPress={onEdit} />
       </Card>
-      {editing && <AddressSheet machineId={machine.id} onClose={() => setEditing(false)} />}
     </Section>
   )
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native'
+import { StackActions, useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useLinkState } from '../../hooks/use-link'
 import { useRuntime } from '../../hooks/use-runtime'
@@ -21,7 +21,7 @@ export function RemoveSheet({ machine, onClose }: Props) {
       const { revoked } = await removeMachine(runtime, machine.id)
       const { name, phoneId } = machine
       const unrevoked = revoked || state === 'unpaired' ? undefined : { name, phoneId }
-      navigation.navigate('Machines', { unrevoked }, { pop: true })
+      navigation.dispatch(StackActions.popTo('Machines', { unrevoked }))
     } catch {
       setStep('failed')
     }

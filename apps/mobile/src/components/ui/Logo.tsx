@@ -8,7 +8,7 @@ export function Logo({ size }: Props) {
   return (
     <View style={styles.logo}>
       {TIERS.map((tier) => (
-        <TierShape key={tier} tier={tier} size={size} />
+        <TierShape key={tier} tier={tier} size={size} edged={false} />
       ))}
     </View>
   )

@@ -10,7 +10,12 @@ export function Prose({ children, ...rest }: Props) {
         index % 2 === 0 ? (
           part
         ) : (
-          <Span key={index} font={rest.variant === 'control' ? 'codeStrong' : 'code'}>
+          <Span
+            key={index}
+            font={
+              rest.variant === 'control' || rest.variant === 'smallStrong' ? 'codeStrong' : 'code'
+            }
+          >
             {part}
           </Span>
         ),

@@ -1,6 +1,6 @@
 import { size, space, stroke } from '@farnod/shared/theme'
 import { TrueSheet } from '@lodev09/react-native-true-sheet'
-import { useRef, type ReactNode } from 'react'
+import { useLayoutEffect, useRef, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useTheme } from '../../theme/use-theme'
 import { IconButton } from './IconButton'
@@ -19,8 +19,20 @@ type Props = {
 export function Sheet({ title, onClose, dismissible = true, children }: Props) {
   const { colors } = useTheme()
   const scroller = useRef<ScrollView>(null)
+  const sheet = useRef<TrueSheet>(null)
+  const isUp = useRef(true)
+
+  // On iOS a sheet that is merely unmounted stays on the screen, dead to touches.
+  useLayoutEffect(() => {
+    const { current } = sheet
+    return () => {
+      if (isUp.current) current?.dismiss().catch(() => undefined)
+    }
+  }, [])
+
   return (
     <TrueSheet
+      ref={sheet}
       accessibilityOptions={{ paneTitle: title }}
       detents={['auto']}
       initialDetentIndex={0}
@@ -32,6 +44,7 @@ export function Sheet({ title, onClose, dismissible = true, children }: Props) {
       backgroundStyle={{ backgroundColor: colors.card }}
       dismissible={dismissible}
       scrollableRef={scroller}
+      onWillDismiss={() => (isUp.current = false)}
       onDidDismiss={onClose}
     >
       <ScrollView

@@ -9,19 +9,21 @@ const OUTLINES: Record<Tier, string> = {
   destructive: 'M0 0h12v12H0Z',
 }
 
-/** Below this size yellow is too faint on paper to stand without an edge. */
-const EDGELESS_SIZE = 24
+type Props = {
+  tier: Tier
+  size?: number
+  /** Where it carries meaning, yellow is too faint on paper to stand without an edge. */
+  edged?: boolean
+}
 
-type Props = { tier: Tier; size?: number }
-
-export function TierShape({ tier, size = 12 }: Props) {
+export function TierShape({ tier, size = 12, edged = tier === 'write' }: Props) {
   const { colors } = useTheme()
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-0.5 -0.5 13 13">
       <Path
         d={OUTLINES[tier]}
         fill={colors[tierColors[tier]]}
-        stroke={tier === 'write' && size < EDGELESS_SIZE ? colors.onYellow : 'none'}
+        stroke={edged ? colors.onYellow : 'none'}
         strokeLinejoin="round"
       />
     </Svg>
