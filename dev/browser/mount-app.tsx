@@ -21,9 +21,13 @@ declare global {
   }
 }
 
-type Extras = { panel?: ReactNode; codes?: CodeSource }
+type Extras = {
+  panel?: ReactNode
+  codes?: CodeSource
+  prepare?: (device: DeviceServices) => Promise<void>
+}
 
-export async function mountApp({ panel, codes }: Extras) {
+export async function mountApp({ panel, codes, prepare }: Extras) {
   window.standIns = standIns
   const device: DeviceServices = {
     deviceName: 'Browser',
@@ -37,6 +41,7 @@ export async function mountApp({ panel, codes }: Extras) {
     linkOpener: createLinkOpener(WebSocket),
   }
 
+  await prepare?.(device)
   // A phone has its fonts from the start, and lists measure their rows only once.
   await Promise.all(Array.from(document.fonts, (font) => font.load()))
 
