@@ -1,0 +1,46 @@
+import { rm } from 'node:fs/promises'
+import { join } from 'node:path'
+import writeFileAtomic from 'write-file-atomic'
+import * as z from 'zod/mini'
+import { logFault } from '../../../log'
+import type { Pane } from '../../tmux/pane'
+import { listFolder, parseJson, readSmallFile, statOf } from './files'
+import type { Places } from './places'
+import { isRunning } from './process'
+import type { Status } from './status'
+
+// A session's first hook can run a little before the start that its status file names.
+const START_SLACK_MS = 10_000
+
+/** What the plugin wrote on loading. Null means that this session doesn't have the plugin. */
+export function readAnnouncement(places: Places, status: Status): { pane: Pane | null } | null {
+  const path = join(places.notes, `${status.pid}.pane`)
+  if ((statOf(path)?.mtimeMs ?? 0) < status.startedAt - START_SLACK_MS) return null
+  const lines = readSmallFile(path)?.match(/^1\n(.*)\n([^]*)\n$/)
+  if (!lines) return null
+  const [, id = '', tmux = ''] = lines
+  const socket = tmux.match(/^(\/[^]*),\d+,-?\d+$/)?.[1]
+  return { pane: socket && /^%\d+$/.test(id) ? { socket, id } : null }
+}
+
+const handOverSchema = z.object({ version: z.literal(1), messageId: z.string(), at: z.number() })
+
+/** The last message that went to the plugin, so that a restarted helper doesn't send it again. */
+export type HandOver = Omit<z.infer<typeof handOverSchema>, 'version'>
+
+export function handOverNote(places: Places, pid: number) {
+  const path = join(places.notes, `${pid}.sent`)
+  return {
+    read: (): HandOver | null => parseJson(handOverSchema, readSmallFile(path)),
+    write: (handOver: HandOver) =>
+      writeFileAtomic.sync(path, JSON.stringify({ version: 1, ...handOver }), { mode: 0o600 }),
+  }
+}
+
+export function sweepNotes(places: Places): void {
+  for (const name of listFolder(places.notes)) {
+    const pid = Number.parseInt(name)
+    if (!(pid > 0) || isRunning({ pid, procStart: '', startedAt: 0 })) continue
+    rm(join(places.notes, name), { force: true }).catch((error) => logFault('tidying up', error))
+  }
+}

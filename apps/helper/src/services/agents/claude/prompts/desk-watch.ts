@@ -1,0 +1,58 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+import { runTmux, type Pane } from '../../../tmux/pane'
+
+const LOOK_MS = 300
+const LOOK_UNATTENDED_MS = 1000
+
+// tmux stops drawing a client's panes under a message, so other panes get a short and rare one.
+const IN_PANE = {
+  text: 'Farnod: a Claude Code prompt waits on your phone. Press any key to answer it here.',
+  showMs: 1500,
+  everyMs: 900,
+}
+const ELSEWHERE = {
+  text: 'Farnod: a Claude Code prompt waits in #{session_name}:#{window_index}. Press a key there to see it.',
+  showMs: 3000,
+  everyMs: 30_000,
+}
+
+const CLIENT_FORMAT =
+  '#{client_control_mode} #{client_created} #{client_activity} #{pane_id} #{client_name}'
+
+/** Control clients, such as the phone's terminal, are left out. Times are in seconds. */
+async function listPeople(socket: string) {
+  const output = await runTmux(socket, ['list-clients', '-F', CLIENT_FORMAT])
+  return [...output.matchAll(/^0 (\d+) (\d+) (\S+) (.+)$/gm)].map(
+    ([, created, activity, paneId, name = '']) => ({
+      name,
+      paneId,
+      // Unlike the pane's own activity, this moves for real keys only, and not for `send-keys`.
+      lastKey: activity === created ? 0 : Number(activity),
+    }),
+  )
+}
+
+/**
+ * Says on the status line that a prompt waits, and changes no tmux option. Resolves when someone
+ * presses a key in the pane, or when tmux can no longer tell.
+ */
+export async function waitForPerson(pane: Pane, signal: AbortSignal): Promise<void> {
+  const since = Math.floor(Date.now() / 1000)
+  const toldAt = new Map<string, number>()
+
+  while (!signal.aborted) {
+    const people = await listPeople(pane.socket).catch(() => null)
+    if (!people || people.some(({ paneId, lastKey }) => paneId === pane.id && lastKey >= since)) {
+      return
+    }
+    for (const { name, paneId } of people) {
+      const { text, showMs, everyMs } = paneId === pane.id ? IN_PANE : ELSEWHERE
+      if (signal.aborted || Date.now() - (toldAt.get(name) ?? 0) < everyMs) continue
+      toldAt.set(name, Date.now())
+      const command = ['display-message', '-c', name, '-t', pane.id, '-d', String(showMs), text]
+      // The client may just have detached.
+      await runTmux(pane.socket, command).catch(() => '')
+    }
+    await sleep(people.length > 0 ? LOOK_MS : LOOK_UNATTENDED_MS, undefined, { ref: false })
+  }
+}

@@ -1,0 +1,53 @@
+import type { AgentHost } from '../../agent'
+import { showsMenu, type Status } from '../status'
+
+const ASKS = new Map([
+  ['permission prompt', 'Claude Code asks for permission.'],
+  ['input needed', 'Claude Code asks for input.'],
+])
+
+const memoFor = (status: Status) => `dialog ${status.statusUpdatedAt}`
+
+/** The card for a dialog that no hook told of, so that a blocked session never lacks one. */
+export class OtherDialog {
+  private open: { key: string; memo: string | null } | null = null
+
+  constructor(
+    private readonly host: AgentHost,
+    private readonly sessionId: string,
+  ) {}
+
+  restore(prompt: { key: string; memo: string | null }): void {
+    this.close()
+    this.open = prompt
+  }
+
+  show(status: Status): void {
+    if (this.open) return
+    this.open = { key: `${this.sessionId} dialog ${Date.now()}`, memo: memoFor(status) }
+    this.host.promptOpened({
+      key: this.open.key,
+      memo: memoFor(status),
+      sessionId: this.sessionId,
+      openedAt: status.statusUpdatedAt || Date.now(),
+      kind: 'other',
+      title: showsMenu(status) ? 'A dialog is open' : 'Claude Code is waiting',
+      command: ASKS.get(status.waitingFor) ?? 'Claude Code shows a dialog on the computer.',
+      cwd: status.cwd,
+      actions: [showsMenu(status) ? { kind: 'question' } : { kind: 'unknown', name: 'dialog' }],
+      options: [],
+      denyEffect: '',
+      notice: 'Use the terminal or the keyboard to see it and answer.',
+    })
+  }
+
+  closeIfGone(status: Status): void {
+    if (status.status !== 'waiting' || this.open?.memo !== memoFor(status)) this.close()
+  }
+
+  /** Nothing records who closed such a dialog, so nobody gets the credit. */
+  close(reason = 'The dialog closed on the computer.'): void {
+    if (this.open) this.host.promptClosed(this.open.key, { by: 'agent', reason, outcome: null })
+    this.open = null
+  }
+}

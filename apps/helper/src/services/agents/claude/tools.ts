@@ -1,0 +1,66 @@
+import { isAbsolute, relative } from 'node:path'
+import { shorten } from '@farnod/shared/text'
+import * as z from 'zod/mini'
+import { digest } from '../../../digest'
+import type { AgentItem } from '../agent'
+
+export const toolInputSchema = z.record(z.string(), z.unknown())
+export type ToolInput = z.infer<typeof toolInputSchema>
+export type ToolItem = Extract<AgentItem, { kind: 'tool' }>
+
+const MAX_LINE_LENGTH = 200
+
+/** `subject` is the input that tells one call of the tool from another. */
+type Tool = { action: ToolItem['action']; subject?: string; name?: string }
+
+const TOOLS = new Map<string, Tool>([
+  ['Bash', { action: 'run', subject: 'command' }],
+  ['Monitor', { action: 'run', subject: 'command' }],
+  ['Read', { action: 'read', subject: 'file_path' }],
+  ['Edit', { action: 'edit', subject: 'file_path' }],
+  ['Write', { action: 'edit', subject: 'file_path' }],
+  ['NotebookEdit', { action: 'edit', subject: 'notebook_path' }],
+  ['Grep', { action: 'search', subject: 'pattern' }],
+  ['Glob', { action: 'search', subject: 'pattern' }],
+  ['WebSearch', { action: 'search', subject: 'query' }],
+  ['WebFetch', { action: 'fetch', subject: 'url' }],
+  ['Agent', { action: 'other', subject: 'description', name: 'Sub-agent' }],
+  ['Skill', { action: 'other', subject: 'skill', name: 'Skill' }],
+  ['ToolSearch', { action: 'other', name: 'Load tools' }],
+  ['AskUserQuestion', { action: 'other', name: 'Ask a question' }],
+  ['ExitPlanMode', { action: 'other', name: 'Propose a plan' }],
+])
+
+export const showValue = (value: unknown) =>
+  typeof value === 'string' ? value : JSON.stringify(value ?? null, null, 2)
+
+/** The tool is null in a rule that covers a whole server. */
+export function parseMcpName(name: string): { server: string; tool: string | null } | null {
+  const [, server, tool = null] = name.match(/^mcp__(.+?)(?:__(.+))?$/) ?? []
+  return server ? { server, tool: tool === '*' ? null : tool } : null
+}
+
+function subjectOf(name: string, input: ToolInput): string {
+  const tool = TOOLS.get(name)
+  if (tool) return tool.subject ? showValue(input[tool.subject] ?? '') : ''
+  return Object.keys(input)
+    .sort()
+    .map((key) => `${key}=${JSON.stringify(input[key])}`)
+    .join(' ')
+}
+
+/** A permission request carries no call id, so this ties it to its call in the transcript. */
+export const fingerprint = (name: string, input: ToolInput) => digest(subjectOf(name, input))
+
+export function nameCall(name: string, input: ToolInput, cwd: string) {
+  const mcp = parseMcpName(name)
+  const tool = TOOLS.get(name) ?? {
+    action: 'other',
+    name: mcp ? `${mcp.server} ${mcp.tool}` : name,
+  }
+  const subject = subjectOf(name, input)
+  const inProject =
+    tool.subject?.endsWith('path') && isAbsolute(cwd) && subject.startsWith(`${cwd}/`)
+  const parts = [tool.name, inProject ? relative(cwd, subject) : subject]
+  return { action: tool.action, text: shorten(parts.filter(Boolean).join(': '), MAX_LINE_LENGTH) }
+}
