@@ -19,6 +19,8 @@ const READING_TIME_MS = 300
 const choice = (number: number) => new RegExp(`^\\s*[❯›] ${number}\\. `, 'm')
 const dialog = /^\s*[❯›] 1\. (Yes|Allow)/m
 
+export const showsDialog = (screen: string) => dialog.test(screen)
+
 export function asAgentPane(pane: Pane): AgentPane {
   async function readDialog() {
     await pane.waitFor(dialog)
@@ -36,7 +38,7 @@ export function asAgentPane(pane: Pane): AgentPane {
       await pane.paste(text)
       await pane.press('Enter')
     },
-    hasDialog: async () => dialog.test(await pane.screen()),
+    hasDialog: async () => showsDialog(await pane.screen()),
     waitForDialog: () => pane.waitFor(dialog),
     waitForNoDialog: () => pane.waitForGone(dialog),
     readDialog,

@@ -1,11 +1,9 @@
 import { accessSync, constants } from 'node:fs'
 import { delimiter, join, resolve } from 'node:path'
 import { fileURLToPath } from 'node:url'
+import { Problem } from '../../apps/helper/src/problem'
 
 export const CHECKOUT = resolve(fileURLToPath(import.meta.url), '../../..')
-
-/** Its message is one line that says what to install. */
-export class MissingProgram extends Error {}
 
 export function isProgram(path: string): boolean {
   try {
@@ -24,13 +22,13 @@ export function findProgram(name: string): string | undefined {
 function systemProgram(name: string): string {
   const path = findProgram(name)
   if (path) return path
-  throw new MissingProgram(`Farnod needs ${name}, which is not on PATH. Install it and try again.`)
+  throw new Problem(`Farnod needs ${name}, which is not on PATH. Install it and try again.`)
 }
 
 function pinnedProgram(name: string): string {
   const path = join(CHECKOUT, 'node_modules/.bin', name)
   if (isProgram(path)) return path
-  throw new MissingProgram(`The project's copy of ${name} is missing. Run npm ci and try again.`)
+  throw new Problem(`The project's copy of ${name} is missing. Run npm ci and try again.`)
 }
 
 /** What a demo computer has on its PATH besides the system's own folders. */

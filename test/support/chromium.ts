@@ -1,6 +1,6 @@
 import { homedir } from 'node:os'
 import type { LaunchOptions } from '@playwright/test'
-import { findProgram, isProgram, MissingProgram } from '../../dev/rig/programs'
+import { findProgram, isProgram } from '../../dev/rig/programs'
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable']
 const MAC_PATHS = ['/Applications', `${homedir()}/Applications`].flatMap((folder) =>
@@ -13,7 +13,7 @@ function findChromium(): string {
     ? findProgram(named)
     : (NAMES.map(findProgram).find(Boolean) ?? MAC_PATHS.find(isProgram))
   if (path) return path
-  throw new MissingProgram(
+  throw new Error(
     named
       ? `CHROMIUM is "${named}", which is not a program. Set it to Chromium's path, or unset it.`
       : 'The browser tests need Chromium. Install it, or set CHROMIUM to its path.',
