@@ -59,8 +59,11 @@ export function terminalRoutes({ sessions, approvals }: Needs): RouteFamily<'ter
       if (!terminal?.hasControl) {
         throw new Refusal('read_only', 'The terminal is read-only. Take over to type.')
       }
-      for (const id of sessionsInReach(terminal, checked)) approvals.notePhoneKeys(id, caller.phone)
-      await terminal.send(input)
+      await terminal.send(input, () => {
+        for (const id of sessionsInReach(terminal, checked)) {
+          approvals.notePhoneKeys(id, caller.phone)
+        }
+      })
       return {}
     },
   }

@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process'
+import { dirname } from 'node:path'
 import { Refusal } from '@farnod/shared/schema'
 import { shorten } from '@farnod/shared/text'
 
@@ -37,7 +38,12 @@ export function gitIn(worktree: string, settings: string[] = []): Git {
   return (args, { env, input, mayFail } = {}) =>
     new Promise((resolve, reject) => {
       const git = spawn('git', ['-C', worktree, ...overrides, ...args], {
-        env: { ...process.env, ...SAFE_ENVIRONMENT, ...env },
+        env: {
+          ...process.env,
+          ...SAFE_ENVIRONMENT,
+          GIT_CEILING_DIRECTORIES: dirname(worktree),
+          ...env,
+        },
         timeout: TIMEOUT_MS,
       })
       const chunks: Buffer[] = []

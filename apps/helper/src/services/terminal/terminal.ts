@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises'
 import { HEARTBEAT_INTERVAL_MS, STALE_AFTER_MS } from '@farnod/shared/link'
 import { Refusal, type TerminalFrame, type TerminalInput } from '@farnod/shared/schema'
 import { logFault } from '../../log'
@@ -12,6 +13,9 @@ import { sendInput } from './send-input'
 /** A screen can change with no output, as when tmux itself clears it. */
 const REREAD_MS = 1000
 
+/** The agents take text that comes at once for a paste, and an Enter this soon for a part of it. */
+const BURST_MS = 200
+
 type Viewer = { onFrame(frame: TerminalFrame): void; onEnd(): void }
 
 /** One phone's view of one pane. It is read-only but for the time that the phone has control. */
@@ -22,6 +26,8 @@ export class Terminal {
   private readonly timers: NodeJS.Timeout[]
   private readonly mutedPanes = new Set<string>()
   private controlUntil = 0
+  private turn = Promise.resolve()
+  private burstAt = -Infinity
   private isClosed = false
 
   constructor(
@@ -69,10 +75,16 @@ export class Terminal {
     this.pump.acknowledge(frame)
   }
 
-  send(input: TerminalInput): Promise<void> {
+  /** Inputs keep their order. `admit` runs at the last moment, and stops the input by throwing. */
+  async send(input: TerminalInput, admit: () => void): Promise<void> {
+    if ('key' in input && input.key === 'Enter')
+      this.turn = this.turn.then(() => this.outlastBurst())
+    await this.turn
+    admit()
+    if ('text' in input && input.text.length > 1) this.burstAt = performance.now()
     const sending = sendInput(this.tmux, this.pane.id, input)
     this.pump.noteKeys()
-    return sending
+    await sending
   }
 
   close(): void {
@@ -80,6 +92,11 @@ export class Terminal {
     this.timers.forEach(clearInterval)
     this.pump.cancelWait()
     this.tmux.close()
+  }
+
+  private async outlastBurst(): Promise<void> {
+    const wait = this.burstAt + BURST_MS - performance.now()
+    if (wait > 0) await delay(wait)
   }
 
   private end(): void {

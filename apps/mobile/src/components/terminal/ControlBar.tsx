@@ -1,0 +1,62 @@
+import { formatDuration } from '@farnod/shared/text'
+import { space } from '@farnod/shared/theme'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+import { useLinkBlock, useLinkText } from '../../hooks/use-link'
+import type { TerminalHandle } from '../../stores/terminal'
+import { Badge, Button, Text } from '../ui'
+
+type Props = {
+  machineId: string
+  terminal: TerminalHandle
+  /** When the scrollback that is on show was copied. */
+  frozenAt: number | undefined
+  onTakeOver: () => void
+}
+
+export function ControlBar({ machineId, terminal, frozenAt, onTakeOver }: Props) {
+  const block = useLinkBlock(machineId)
+  const isLive = useStore(terminal.store, ({ feed }) => feed.status === 'live') && block === null
+  const hasControl = useStore(terminal.store, (state) => state.hasControl)
+  const isAsking = useStore(terminal.store, (state) => state.isAsking)
+  const age = useLinkText(machineId, (_, now) => {
+    if (isLive && frozenAt === undefined) return 'live'
+    return `as of ${formatDuration(now - (frozenAt ?? terminal.store.getState().seenAt))} ago`
+  })
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.status}>
+        <View aria-live="polite">
+          {hasControl ? <Badge label="You have control" fill="red" /> : <Badge label="Read-only" />}
+        </View>
+        <Text variant="small" tone="soft">
+          {age}
+        </Text>
+      </View>
+      {hasControl ? (
+        <Button compact label="Release" onPress={terminal.release} />
+      ) : (
+        <Button
+          compact
+          variant="primary"
+          label="Take over"
+          busy={isAsking}
+          disabled={!isLive}
+          onPress={onTakeOver}
+        />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  status: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+})

@@ -1,0 +1,145 @@
+import { MAX_TERMINAL_TEXT_LENGTH, type TerminalInput } from '@farnod/shared/schema'
+import { fonts, size, space } from '@farnod/shared/theme'
+import { useRef, useState, type Dispatch, type SetStateAction } from 'react'
+import { StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native'
+import { Field, Footer } from '../ui'
+import { KEY_MARGIN, KeyCap } from './KeyCap'
+import { typedCtrlKey, undoSmartPunctuation, withCtrl } from './typing'
+
+const ARROWS = [
+  { key: 'Left', icon: 'arrow-left' },
+  { key: 'Up', icon: 'arrow-up' },
+  { key: 'Down', icon: 'arrow-down' },
+  { key: 'Right', icon: 'arrow-right' },
+] as const
+const BAR_KEYS = 7
+const SHORT_LINE_LENGTH = 17
+
+type Props = {
+  text: string
+  setText: Dispatch<SetStateAction<string>>
+  disabled: boolean
+  onSend: (input: TerminalInput) => Promise<boolean>
+}
+
+/**
+ * Text waits in the field until a key sends it. A phone doesn't say when its keyboard is still
+ * composing, so sending each change would type half-made words into the pane.
+ */
+export function Keyboard({ text, setText, disabled, onSend }: Props) {
+  const field = useRef<TextInput>(null)
+  const [isCtrlHeld, setCtrlHeld] = useState(false)
+  const isTooLong = text.length > MAX_TERMINAL_TEXT_LENGTH
+  const isOff = disabled || isTooLong
+
+  function send(key: string | null, typed = text) {
+    if (isOff) return
+    setText('')
+    setCtrlHeld(false)
+    if (typed) {
+      void onSend({ text: typed }).then((arrived) => arrived || setText((later) => typed + later))
+    }
+    if (key) void onSend({ key: (isCtrlHeld && withCtrl(key)) || key })
+  }
+
+  function change(next: string) {
+    const key = isCtrlHeld && typedCtrlKey(text, next)
+    if (key) send(key)
+    else setText(undoSmartPunctuation(text, next))
+  }
+
+  function pressKey(event: TextInputKeyPressEvent) {
+    const { nativeEvent } = event
+    if (nativeEvent.key === 'Backspace' && text === '') send('BSpace')
+    // Browsers ignore `submitBehavior`, and they alone report `isComposing`.
+    if (nativeEvent.key === 'Enter' && 'isComposing' in nativeEvent && !nativeEvent.isComposing) {
+      event.preventDefault()
+      send('Enter')
+    }
+  }
+
+  function holdCtrl() {
+    setCtrlHeld(!isCtrlHeld)
+    field.current?.focus()
+  }
+
+  return (
+    <Footer style={styles.footer}>
+      <View style={styles.line}>
+        <View style={styles.fill}>
+          <Field
+            ref={field}
+            label="Terminal input"
+            labelHidden
+            placeholder={isCtrlHeld ? 'Now a letter' : 'Terminal input'}
+            error={
+              isTooLong ? `Send at most ${MAX_TERMINAL_TEXT_LENGTH} characters at a time.` : null
+            }
+            value={text}
+            // A field of one line would drop the line breaks of a paste.
+            multiline
+            numberOfLines={text.includes('\n') || text.length > SHORT_LINE_LENGTH ? 3 : 1}
+            submitBehavior="submit"
+            autoFocus
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            spellCheck={false}
+            smartInsertDelete={false}
+            style={styles.field}
+            onChangeText={change}
+            onKeyPress={pressKey}
+            onSubmitEditing={({ nativeEvent }) => send('Enter', nativeEvent.text)}
+          />
+        </View>
+        <View style={styles.senders}>
+          <KeyCap
+            label="Type"
+            aria-label="Type without Enter"
+            disabled={isOff || !text}
+            onPress={() => send(null)}
+          />
+          <KeyCap
+            label="Enter"
+            icon="keyboard-return"
+            disabled={isOff}
+            onPress={() => send('Enter')}
+          />
+        </View>
+      </View>
+      <View style={styles.barPlace}>
+        <View style={styles.bar}>
+          <KeyCap label="Esc" disabled={isOff} onPress={() => send('Escape')} />
+          <KeyCap label="Ctrl" isHeld={isCtrlHeld} disabled={isOff} onPress={holdCtrl} />
+          <KeyCap
+            label="Tab"
+            accessibilityHint="Hold for Shift-Tab"
+            disabled={isOff}
+            onPress={() => send('Tab')}
+            onLongPress={() => send('BTab')}
+          />
+          {ARROWS.map(({ key, icon }) => (
+            <KeyCap
+              key={key}
+              label={`${key} arrow`}
+              icon={icon}
+              disabled={isOff}
+              onPress={() => send(key)}
+            />
+          ))}
+        </View>
+      </View>
+    </Footer>
+  )
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingVertical: space.sm },
+  fill: { flex: 1 },
+  line: { flexDirection: 'row', gap: KEY_MARGIN, marginRight: -KEY_MARGIN },
+  field: { minHeight: size.touch, maxHeight: 2 * size.touch, fontFamily: fonts.code, fontSize: 14 },
+  senders: { flexDirection: 'row', width: 104 },
+  barPlace: { alignItems: 'center', marginHorizontal: -KEY_MARGIN },
+  // On a narrow phone the keys reach into the margins rather than shrink.
+  bar: { flexDirection: 'row', width: '100%', minWidth: BAR_KEYS * size.touch },
+})

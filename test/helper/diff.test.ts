@@ -1,0 +1,322 @@
+import { createHash } from 'node:crypto'
+import { existsSync } from 'node:fs'
+import { chmod, mkdtemp, readdir, readFile, rm, symlink, utimes, writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import type { Diff, DiffScope } from '@farnod/shared/schema'
+import { afterAll, beforeAll, describe, expect, test } from 'vitest'
+import { startComputer, type Computer, type Files, type Repository } from '../../dev/rig'
+import { pairPhone, type Phone } from '../support/phone'
+
+let computer: Computer
+let repo: Repository
+let phone: Phone
+let sessionId: string
+
+beforeAll(async () => {
+  computer = await startComputer()
+  repo = await computer.makeRepo('my: shop')
+  await computer.openClaude(repo)
+  phone = await pairPhone(computer)
+  sessionId = (await phone.waitForSession()).id
+})
+afterAll(() => computer.stop())
+
+const inRepo = (path: string) => join(repo.path, path)
+const numbered = (count: number, word = 'line') =>
+  Array.from({ length: count }, (_, index) => `${word} ${index + 1}\n`).join('')
+
+/** Makes the session's folder a new repository, whose only commit is older than the session. */
+async function startWith(files: Files | null) {
+  for (const name of await readdir(repo.path)) await rm(inRepo(name), { recursive: true })
+  await repo.git('init', '--quiet')
+  if (!files) return
+  await repo.write(files)
+  await repo.git('add', '--all')
+  const env = { GIT_COMMITTER_DATE: '2020-01-01T00:00:00Z' }
+  await computer.run('git', ['commit', '--message', 'Begin'], { cwd: repo.path, env })
+}
+
+const getDiff = (scope?: DiffScope) => phone.call('diff.get', { sessionId, scope })
+
+async function hunksOf(diff: Diff, path: string) {
+  let { hunks, next } = diff.files.find((file) => file.path === path)!
+  while (next !== null) {
+    const page = await phone.call('diff.hunks', { diffId: diff.id, path, page: next })
+    hunks = [...hunks, ...page.hunks]
+    next = page.next
+  }
+  return hunks
+}
+const linesOf = async (diff: Diff, path: string) =>
+  (await hunksOf(diff, path)).flatMap((hunk) => hunk.lines)
+
+describe('what a diff holds', () => {
+  test('staged, unstaged and untracked changes, with the base and word marks', async () => {
+    await startWith({
+      'a.ts': 'if (total > 0) pay()\n',
+      'b.ts': 'b\n',
+      'same.ts': 's\n',
+      '.gitignore': 'dist\n',
+    })
+    await repo.write({
+      'a.ts': 'if (total >= 0) pay()\n',
+      'b.ts': 'b\nmore\n',
+      'c.ts': 'c\n',
+      'dist/x': 'x',
+    })
+    await repo.git('add', 'b.ts')
+    await utimes(inRepo('same.ts'), 1, 1)
+
+    const diff = await getDiff()
+    const commit = (await repo.git('rev-parse', 'HEAD')).trim()
+    expect(diff).toMatchObject({ base: { commit, subject: 'Begin' }, headMoved: false, note: null })
+    expect(diff.files).toMatchObject([
+      { path: 'a.ts', change: 'modified', added: 1, removed: 1, next: null },
+      { path: 'b.ts', change: 'modified', added: 1, removed: 0, hunks: [], next: 0 },
+      { path: 'c.ts', change: 'added', added: 1, removed: 0, hunks: [], next: 0 },
+    ])
+    expect(diff.files[0]!.hunks[0]!.lines[1]).toEqual({
+      type: 'add',
+      text: 'if (total >= 0) pay()',
+      wordSpans: [{ start: 11, end: 12 }],
+    })
+  })
+
+  test('committed work, against where the session began, also after a restart', async () => {
+    await startWith({ 'a.ts': 'a\n' })
+    await repo.write({ 'a.ts': 'b\n' })
+    const env = { GIT_COMMITTER_DATE: new Date(Date.now() + 2000).toUTCString() }
+    await computer.run('git', ['commit', '-am', 'Work'], { cwd: repo.path, env })
+    await repo.write({ 'later.ts': 'c\n' })
+    await computer.helper.restart()
+    await phone.reconnect()
+    await phone.waitForSession({ id: sessionId })
+
+    expect(await getDiff()).toMatchObject({
+      base: { subject: 'Begin' },
+      headMoved: true,
+      files: [{ path: 'a.ts' }, { path: 'later.ts' }],
+    })
+    expect(await getDiff('uncommitted')).toMatchObject({
+      base: { subject: 'Work' },
+      headMoved: false,
+      files: [{ path: 'later.ts' }],
+    })
+  })
+
+  test('every file of a repository with no commit, and after its first one', async () => {
+    await startWith(null)
+    await repo.write({ 'a.ts': 'a\n' })
+    const files = [{ path: 'a.ts', change: 'added' }]
+    expect(await getDiff()).toMatchObject({ base: null, headMoved: false, files })
+
+    await repo.git('add', '--all')
+    const env = { GIT_COMMITTER_DATE: new Date(Date.now() + 2000).toUTCString() }
+    await computer.run('git', ['commit', '-m', 'First'], { cwd: repo.path, env })
+    expect(await getDiff()).toMatchObject({ base: null, headMoved: true, files })
+  })
+
+  test('the last commit as the base where there is no reflog', async () => {
+    await startWith({ 'a.ts': 'a\n' })
+    await rm(inRepo('.git/logs'), { recursive: true })
+    expect(await getDiff()).toMatchObject({ base: { subject: 'Begin' }, files: [] })
+  })
+
+  test('renames, deletions, binaries, modes, links and nested repositories', async () => {
+    await startWith({ gone: 'x\n', link: 'was text\n', old: numbered(20), run: 'echo\n', z: 'z\n' })
+    await repo.write({ gone: null, link: null, old: null, new: numbered(21), empty: '', z: 'zz\n' })
+    await writeFile(inRepo('image.png'), Buffer.alloc(12_000))
+    await symlink('/nowhere', inRepo('link'))
+    await chmod(inRepo('run'), 0o755)
+    await repo.git('init', '--quiet', 'vendor')
+
+    const diff = await getDiff()
+    expect(diff.files).toMatchObject([
+      { path: 'empty', change: 'added', note: 'An empty file.', next: null },
+      { path: 'gone', change: 'deleted', removed: 1 },
+      { path: 'image.png', note: 'Git treats this file as binary. It is now 12 KB.', next: null },
+      { path: 'link', note: 'Changed from a plain file to a symbolic link.', added: 1, removed: 1 },
+      { path: 'new', change: 'renamed', oldPath: 'old', added: 1, removed: 0 },
+      {
+        path: 'run',
+        note: 'Changed from a plain file to an executable file. Its content is the same.',
+      },
+      { path: 'z', added: 1, removed: 1 },
+      { path: 'vendor/', note: expect.stringContaining('repository of its own') },
+    ])
+    expect(await linesOf(diff, 'link')).toMatchObject([{ text: 'was text' }, { text: '/nowhere' }])
+    expect(await linesOf(diff, 'z')).toMatchObject([{ text: 'z' }, { text: 'zz' }])
+  })
+
+  test('line ends, and content that looks like a patch', async () => {
+    await startWith({ crlf: 'a\r\nb\r\n', end: 'a\n', patch: '-- a/x\n' })
+    await repo.write({ crlf: 'a\r\nb\n', end: 'a', patch: 'diff --git a/x b/x\n@@ -1 +1 @@\n' })
+    const diff = await getDiff()
+    expect((await linesOf(diff, 'crlf')).map(({ text }) => text)).toEqual(['a\r', 'b\r', 'b'])
+    expect((await linesOf(diff, 'end')).map(({ noNewline }) => noNewline)).toEqual([
+      undefined,
+      true,
+    ])
+    expect(await linesOf(diff, 'patch')).toMatchObject([
+      { type: 'del', text: '-- a/x' },
+      { type: 'add', text: 'diff --git a/x b/x' },
+      { type: 'add', text: '@@ -1 +1 @@' },
+    ])
+  })
+
+  test('paths with spaces, other scripts and signs that mean something to git', async () => {
+    const paths = [
+      'a b.txt',
+      '文档/说明.md',
+      'שלום',
+      '"quoted"',
+      'two\nlines',
+      ':(top)*',
+      '--output=x',
+    ]
+    await startWith({ keep: '' })
+    await repo.write(Object.fromEntries(paths.map((path, index) => [path, `file ${index}\n`])))
+    const diff = await getDiff()
+    for (const [index, path] of paths.entries()) {
+      expect(await linesOf(diff, path)).toMatchObject([{ text: `file ${index}` }])
+    }
+  })
+
+  test('a merge conflict', async () => {
+    await startWith({ a: 'base\n' })
+    await repo.git('checkout', '--quiet', '-b', 'other')
+    await repo.write({ a: 'theirs\n' })
+    await repo.commit('Theirs')
+    await repo.git('checkout', '--quiet', 'main')
+    await repo.write({ a: 'ours\n' })
+    await repo.commit('Ours')
+    await computer.run('git', ['merge', 'other'], { cwd: repo.path })
+    const lines = await linesOf(await getDiff('uncommitted'), 'a')
+    expect(lines[0]).toMatchObject({ type: 'add', text: '<<<<<<< HEAD' })
+  })
+
+  test("a linked worktree's own changes, and nothing for a plain folder", async () => {
+    await startWith({ a: 'a\n' })
+    const linked = { path: `${repo.path}-linked` }
+    await repo.git('worktree', 'add', '--quiet', '-b', 'linked', linked.path)
+    await writeFile(join(linked.path, 'there'), 'x\n')
+    await repo.write({ here: 'x\n' })
+    const plain = { path: await mkdtemp(join(computer.folders.temp, 'plain-')) }
+
+    const diffIn = async (place: { path: string }) => {
+      const pane = await computer.openClaude(place)
+      const { id } = await phone.waitForSession({ tmuxTarget: pane.id })
+      return phone.call('diff.get', { sessionId: id }).finally(pane.close)
+    }
+    expect((await diffIn(linked)).files).toMatchObject([{ path: 'there' }])
+    await expect(diffIn(plain)).rejects.toMatchObject({ code: 'not_offered' })
+  })
+})
+
+describe('large changes', () => {
+  test('a long file comes in pages, with the right numbers, as it was when it was read', async () => {
+    await startWith({ long: numbered(900) })
+    await repo.write({ long: numbered(1000, 'row') })
+    const diff = await getDiff()
+    await repo.write({ long: 'changed meanwhile\n' })
+
+    const hunks = await hunksOf(diff, 'long')
+    expect(hunks.length).toBeGreaterThan(5)
+    const added = hunks.flatMap(({ lines, newStart }) =>
+      lines.filter(({ type }) => type === 'add').map(({ text }, index) => [text, newStart + index]),
+    )
+    expect(added).toEqual(Array.from({ length: 1000 }, (_, n) => [`row ${n + 1}`, n + 1]))
+  })
+
+  test('a 5 MB line shows the place where it changed, and says what is left out', async () => {
+    const half = 'é;'.repeat(833_333)
+    await startWith({ 'app.min.js': `${half}debug=false${half}` })
+    await repo.write({ 'app.min.js': `${half}debug=true${half}` })
+    const [before, after] = await linesOf(await getDiff(), 'app.min.js')
+    expect(before!.text).toContain('debug=false')
+    expect(after!.text).toMatch(/^[é;]+debug=true[é;]+$/)
+    const { omitted, text } = after!
+    expect(omitted!.before + Buffer.byteLength(text) + omitted!.after).toBe(5_000_008)
+  })
+
+  test('too many untracked files and too large a file are each reported', async () => {
+    await startWith({ keep: '' })
+    const installed = Array.from({ length: 2001 }, (_, n) => [`modules/x/${n}`, `${n}\n`])
+    await repo.write({
+      ...Object.fromEntries(installed),
+      'src/new.ts': 'x\n',
+      big: 'x\n'.repeat(8_500_000),
+    })
+    const diff = await getDiff()
+    expect(diff.note).toBe('The list is too long, and leaves out 3 files.')
+    expect(diff.files[0]).toMatchObject({ path: 'big', note: 'Too large to compare, at 17 MB.' })
+    expect(diff.files.at(-1)).toMatchObject({ path: 'src/new.ts' })
+  })
+})
+
+describe('safety', () => {
+  async function fingerprintGitFolder() {
+    const entries = await readdir(inRepo('.git'), { recursive: true, withFileTypes: true })
+    const hash = createHash('sha256')
+    for (const entry of entries.filter((each) => each.isFile())) {
+      hash.update(entry.name).update(await readFile(join(entry.parentPath, entry.name)))
+    }
+    return hash.digest('hex')
+  }
+
+  test('reading changes nothing in the repository, and needs no lock', async () => {
+    await startWith({ a: 'a\n', touched: 't\n' })
+    await repo.git('config', 'core.splitIndex', 'true')
+    await repo.git('update-index', '--split-index')
+    await repo.write({ a: 'b\n', new: 'n\n', '.git/index.lock': '' })
+    await utimes(inRepo('touched'), 1, 1)
+    const before = await fingerprintGitFolder()
+    expect((await getDiff()).files).toHaveLength(2)
+    expect(await fingerprintGitFolder()).toBe(before)
+  })
+
+  test("reading runs no program from the repository's config, and ignores its formats", async () => {
+    await startWith({
+      a: 'a\n\nend\n',
+      b: 'b\n',
+      '.gitattributes': 'a filter=one diff=one\nb filter=T.w.o\n',
+    })
+    const proof = join(computer.folders.temp, 'ran')
+    const program = join(computer.folders.temp, 'program')
+    await writeFile(program, `#!/bin/sh\ntouch ${proof}\n`, { mode: 0o755 })
+    await repo.write({ a: 'changed\n\nend\n', b: 'changed\n', new: 'n\n', '.git/hooks/keep': '' })
+    await symlink(program, inRepo('.git/hooks/post-index-change'))
+    const programKeys = ['core.fsmonitor', 'core.pager', 'diff.external', 'diff.one.textconv']
+    for (const key of [
+      ...programKeys,
+      'diff.one.command',
+      'filter.one.clean',
+      'filter.T.w.o.process',
+    ]) {
+      await repo.git('config', key, program)
+    }
+    for (const key of ['filter.one.required', 'diff.noprefix', 'diff.suppressBlankEmpty']) {
+      await repo.git('config', key, 'true')
+    }
+    await repo.git('config', 'color.ui', 'always')
+
+    const lines = await linesOf(await getDiff(), 'a')
+    expect(lines.map(({ text }) => text)).toEqual(['a', 'changed', '', 'end'])
+    await repo.git('config', 'filter.x=y.clean', program)
+    await expect(getDiff()).rejects.toThrow("can't be switched off")
+    expect(existsSync(proof)).toBe(false)
+  })
+
+  test('a phone gets only the paths of its own newest diff', async () => {
+    await startWith({ a: 'a\n', secret: 's\n' })
+    await repo.write({ a: 'b\n' })
+    const { id: diffId } = await getDiff()
+    const ask = (path: string, page = 0) => phone.call('diff.hunks', { diffId, path, page })
+    for (const path of ['secret', '../../.gitconfig', inRepo('a'), '*']) {
+      await expect(ask(path)).rejects.toMatchObject({ code: 'not_found' })
+    }
+    await expect(ask('a', 1)).rejects.toMatchObject({ code: 'not_found' })
+    await phone.reconnect()
+    await expect(ask('a')).rejects.toMatchObject({ code: 'closed' })
+  })
+})
