@@ -7,6 +7,7 @@ import { asAgentPane, type AgentPane } from './agent-pane'
 import { writeFiles } from './files'
 import { endChild, hasEnded, quote, type Host } from './host'
 import { openShell, type PaneOptions } from './pane'
+import { noteDescendants } from './sweep'
 import { waitUntil } from './wait'
 
 export type CodexOptions = PaneOptions & { args?: string[] }
@@ -82,7 +83,9 @@ function createServer(host: Host) {
     async kill() {
       const child = await running
       running = undefined
-      if (child) await endChild(child, 'SIGKILL')
+      if (!child?.pid || hasEnded(child)) return
+      await noteDescendants(host.folders.root, child.pid)
+      await endChild(child, 'SIGKILL')
       await waitUntil(async () => !(await isListening(socketPath)), "Codex's server to end")
     },
   }

@@ -1,14 +1,15 @@
 import { spawn, type ChildProcess, type StdioOptions } from 'node:child_process'
 import { once } from 'node:events'
-import { existsSync, rmSync, writeFileSync } from 'node:fs'
+import { existsSync } from 'node:fs'
 import { mkdir, mkdtemp, realpath, symlink } from 'node:fs/promises'
 import { join } from 'node:path'
 import { text } from 'node:stream/consumers'
 import { readSettings } from '../../apps/helper/src/settings'
 import { buildEnvironment, foldersIn, type Environment } from './environment'
 import { writeFiles } from './files'
+import { signalProcess } from './processes'
 import { CHECKOUT } from './programs'
-import { signalProcess, sweep } from './sweep'
+import { noteChild, sweep } from './sweep'
 
 export type RunOptions = { cwd?: string; env?: Environment; input?: string }
 export type RunResult = { code: number | null; stdout: string; stderr: string }
@@ -84,11 +85,7 @@ export async function createHost(
       stdio: options.stdio,
       detached: true,
     })
-    if (child.pid) {
-      const note = join(folders.root, 'pids', String(child.pid))
-      writeFileSync(note, '')
-      child.once('exit', () => rmSync(note, { force: true }))
-    }
+    if (child.pid) child.once('exit', noteChild(folders.root, child.pid))
     return child
   }
 

@@ -1,6 +1,7 @@
 import { join } from 'node:path'
 import type { Environment } from './environment'
 import type { Host } from './host'
+import { noteDescendants } from './sweep'
 import { matches, waitUntil, type Pattern } from './wait'
 
 export type PaneOptions = {
@@ -40,12 +41,12 @@ async function startPane(host: Host, command: string[], options: PaneOptions): P
   const variables = Object.entries(options.env ?? {}).map(([name, value]) => `${name}=${value}`)
 
   const ids = await tmux([
-    ...['-f', '/dev/null', 'new-session', '-d', '-P', '-F', '#{pane_id} #{session_id}'],
+    ...['-f', '/dev/null', 'new-session', '-d', '-P', '-F', '#{pane_id} #{session_id} #{pane_pid}'],
     ...['-c', cwd.replaceAll('#', '##'), '-x', String(columns), '-y', String(rows)],
     ...(sessionName ? ['-s', sessionName] : []),
     ...['env', ...variables, ...command],
   ])
-  const [id = '', sessionId = ''] = ids.trim().split(' ')
+  const [id = '', sessionId = '', pid] = ids.trim().split(' ')
 
   const screen = () => tmux(['capture-pane', '-p', '-J', '-t', id])
   const press = async (...keys: string[]) => void (await tmux(['send-keys', '-t', id, ...keys]))
@@ -76,7 +77,10 @@ async function startPane(host: Host, command: string[], options: PaneOptions): P
     enter: (line) => feed(`${line}\r`, '-dr'),
     waitFor: (pattern) => waitForScreen(pattern, true),
     waitForGone: (pattern) => waitForScreen(pattern, false),
-    close: async () => void (await tmux(['kill-pane', '-t', id])),
+    async close() {
+      await noteDescendants(host.folders.root, Number(pid))
+      await tmux(['kill-pane', '-t', id])
+    },
   }
 }
 

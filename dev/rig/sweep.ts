@@ -1,45 +1,38 @@
-import { execFile } from 'node:child_process'
-import { readdir, rm } from 'node:fs/promises'
+import { rmSync, writeFileSync } from 'node:fs'
+import { appendFile, readdir, readFile, rm } from 'node:fs/promises'
 import { join } from 'node:path'
-import { promisify } from 'node:util'
+import { descendantsOf, listLiveProcesses, signalProcess, type ProcessRow } from './processes'
 import { waitUntil } from './wait'
 
-type Row = { pid: number; parent: number; group: number; command: string }
-
-async function listLiveProcesses(): Promise<Row[]> {
-  const { stdout } = await promisify(execFile)(
-    '/bin/ps',
-    ['-A', '-ww', '-o', 'pid=', '-o', 'ppid=', '-o', 'pgid=', '-o', 'stat=', '-o', 'command='],
-    { maxBuffer: Infinity },
-  )
-  return [...stdout.matchAll(/^ *(\d+) +(\d+) +(\d+) +[^Z\s]\S* +(.*)$/gm)].map((match) => ({
-    pid: Number(match[1]),
-    parent: Number(match[2]),
-    group: Number(match[3]),
-    command: match[4] ?? '',
-  }))
+/** Notes a child for the sweep, until the returned function is called. */
+export function noteChild(root: string, pid: number): () => void {
+  const note = join(root, 'pids', String(pid))
+  writeFileSync(note, '')
+  return () => rmSync(note, { force: true })
 }
 
-/** A process that has ended already is as good as a signalled one. */
-export function signalProcess(pid: number, signal: NodeJS.Signals): void {
-  try {
-    process.kill(pid, signal)
-  } catch {
-    // It is gone.
-  }
+// Nobody tells us when an orphan ends, so its id alone could come to mean another process.
+const describe = ({ pid, group, command }: ProcessRow) => `${pid} ${group} ${command}`
+
+/** Notes what runs below a process that is about to be ended, and so to leave orphans. */
+export async function noteDescendants(root: string, pid: number): Promise<void> {
+  const lines = (await descendantsOf(pid)).map((row) => `${describe(row)}\n`)
+  await appendFile(join(root, 'orphans'), lines.join(''))
 }
 
 /**
- * Ends what was started on the computer in `root`, and removes its folders. That is the children
- * noted in `pids/`, whatever detached itself after starting from the computer's own `bin/`, and
+ * Ends what was started on the computer in `root`, and removes its folders. That is the processes
+ * noted above, whatever detached itself after starting from the computer's own `bin/`, and
  * the descendants of both.
  */
 export async function sweep(root: string, ...otherFolders: string[]): Promise<void> {
   const children = (await readdir(join(root, 'pids')).catch(() => [])).map(Number)
+  const orphans = (await readFile(join(root, 'orphans'), 'utf8').catch(() => '')).split('\n')
   const ownPrograms = [`${root}/bin/`, `node ${root}/bin/`, `${process.execPath} ${root}/bin/`]
   const frozen = new Set<number>()
   const isOurs = (row: Row) =>
     children.includes(row.group) ||
+    orphans.includes(describe(row)) ||
     frozen.has(row.parent) ||
     frozen.has(row.group) ||
     ownPrograms.some((start) => row.command.startsWith(start))

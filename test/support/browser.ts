@@ -16,8 +16,8 @@ type Fixtures = {
 
 export const test = base.extend<Fixtures>({
   guard: [
-    async ({ context, baseURL = '' }, use) => {
-      const guard = guardContext(context, baseURL)
+    async ({ context, baseURL }, use) => {
+      const guard = guardContext(context, baseURL ?? '')
       await use(guard)
       expect(guard.faults(), 'console errors and stray requests').toEqual([])
     },
