@@ -53,8 +53,8 @@ export function createDispatcher({ routes, caller, isFresh, send }: Options) {
     const [issue] = parsed.error.issues
     const field = String(issue?.path[0] ?? 'params')
     throw issue?.code === 'too_big'
-      ? new Refusal('too_large', `The request's “${field}” is over the limit of ${issue.maximum}.`)
-      : new Refusal('bad_request', `The helper can't read the request's “${field}”.`)
+      ? new Refusal('too_large', `The request's "${field}" is over the limit of ${issue.maximum}.`)
+      : new Refusal('bad_request', `The helper can't read the request's "${field}".`)
   }
 
   function serve(name: CallName, envelope: CallEnvelope): void {

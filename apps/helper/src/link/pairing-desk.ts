@@ -74,7 +74,7 @@ export function createPairingDesk({ identity, phones, now, hello }: Options) {
   function enrol(offer: Offer, claims: PhoneKeys & { name: string }): VerdictEnvelope {
     if (liveOffer() !== offer) {
       const message =
-        'That code is no longer valid. Run “farnod pair” on the computer for a new one.'
+        'That code is no longer valid. Run `farnod pair` on the computer for a new one.'
       return { error: 'closed', message }
     }
     const name = shorten(reveal(claims.name), MAX_PHONE_NAME_LENGTH) || 'Phone'

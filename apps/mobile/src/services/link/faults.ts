@@ -1,10 +1,10 @@
 import { formatAddress, PROTOCOL_VERSION, type Address } from '@farnod/shared/schema'
 import { LinkFault } from './daemon-link'
 
-const NEW_CODE = 'Run “farnod pair” on the computer for a new one.'
+const NEW_CODE = 'Run `farnod pair` on the computer for a new one.'
 
 const CODE_MESSAGES = {
-  no_code: "The computer isn't waiting for a phone. Run “farnod pair” there for a code.",
+  no_code: "The computer isn't waiting for a phone. Run `farnod pair` there for a code.",
   code_expired: `That code has expired. ${NEW_CODE}`,
   code_used: `That code has already been used. ${NEW_CODE}`,
   code_exhausted: `That code was tried too many times. ${NEW_CODE}`,
@@ -20,7 +20,7 @@ export const faults = {
   notAHelper: (address: Address) =>
     new LinkFault(
       'unreachable',
-      `Something other than the helper answers at ${formatAddress(address)}. “farnod status” on the computer shows its address.`,
+      `Something other than the helper answers at ${formatAddress(address)}. \`farnod status\` on the computer shows its address.`,
     ),
   incompatible: (helperVersion: number) =>
     new LinkFault(
@@ -37,14 +37,14 @@ export const faults = {
   wrongCode: () =>
     new LinkFault(
       'wrong_code',
-      'Wrong code. Check the six digits that “farnod pair” shows on the computer.',
+      'Wrong code. Check the six digits that `farnod pair` shows on the computer.',
     ),
   noCode: (reason: keyof typeof CODE_MESSAGES) => new LinkFault('no_code', CODE_MESSAGES[reason]),
   notSaved: (reason: string) => new LinkFault('not_saved', reason),
   wrongFingerprint: (address: Address) =>
     new LinkFault(
       'wrong_key',
-      `The computer at ${formatAddress(address)} doesn't have the fingerprint in this QR code. Check that this phone is on the right network, then scan a new code from “farnod pair”.`,
+      `The computer at ${formatAddress(address)} doesn't have the fingerprint in this QR code. Check that this phone is on the right network, then scan a new code from \`farnod pair\`.`,
     ),
   wrongKey: (address: Address) =>
     new LinkFault(

@@ -42,7 +42,7 @@ function findHostFault(host: string): string | null {
     return `An IP address has four numbers up to 255 with dots between them, such as ${EXAMPLE}.`
   }
   if (host.split('.').every((label) => HOST_LABEL.test(label))) return null
-  return 'A host name has only letters, digits, hyphens and dots. Use an address that “farnod pair” shows.'
+  return 'A host name has only letters, digits, hyphens and dots. Use an address that `farnod pair` shows.'
 }
 
 export function parseAddress(text: string): Parsed<Address> {
@@ -67,7 +67,7 @@ export function parseAddress(text: string): Parsed<Address> {
 
 export function parseCode(text: string): Parsed<string> {
   const code = tidy(text).replace(/[\s-]/g, '')
-  if (code === '') return refuse('Enter the six-digit code that “farnod pair” shows.')
+  if (code === '') return refuse('Enter the six-digit code that `farnod pair` shows.')
   if (/\D/.test(code)) return refuse('The code has only digits.')
   if (code.length !== 6) return refuse(`The code has six digits, and this has ${code.length}.`)
   return accept(code)
@@ -83,7 +83,7 @@ function readJson(text: string): unknown {
 
 export function parseScan(text: string): Parsed<Omit<PairingRequest, 'phoneName'>> {
   const notOurs = refuse(
-    "That QR code isn't a Farnod pairing code. Scan the one that “farnod pair” shows.",
+    "That QR code isn't a Farnod pairing code. Scan the one that `farnod pair` shows.",
   )
   const { data: invitation } = invitationSchema.safeParse(readJson(text.trim()))
   if (!invitation) return notOurs
