@@ -28,7 +28,8 @@ export function terminalRoutes({ sessions, approvals }: Needs): RouteFamily<'ter
     'terminal.attach': async ({ sessionId }, caller) => {
       const { pane } = sessions.require(sessionId).facts
       if (!pane) throw new Refusal('not_offered', 'This session is not running inside tmux.')
-      await seatOf(caller).attach(sessionId, pane)
+      const ended = sessions.list().find(({ id, state }) => id === sessionId && state === 'ended')
+      await seatOf(caller).attach(sessionId, pane, ended?.updatedAt)
       return {}
     },
     'terminal.detach': ({ sessionId }, caller) => {

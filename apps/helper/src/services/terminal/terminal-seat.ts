@@ -16,11 +16,11 @@ export class TerminalSeat {
     closed.addEventListener('abort', () => this.vacate())
   }
 
-  async attach(sessionId: string, pane: Pane): Promise<void> {
+  async attach(sessionId: string, pane: Pane, endedAt?: number): Promise<void> {
     this.vacate()
     const attachment: Attachment = { sessionId, terminal: null }
     this.attachment = attachment
-    const tmuxSessionId = await findPaneSession(pane)
+    const tmuxSessionId = await findPaneSession(pane, endedAt)
     if (!tmuxSessionId) throw paneClosed()
     if (this.attachment !== attachment) return
     attachment.terminal = new Terminal(pane, tmuxSessionId, {

@@ -13,12 +13,17 @@ export async function runTmux(socket: string, args: string[]): Promise<string> {
   return stdout
 }
 
-/** The id of a tmux session that shows the pane, or null when the pane is gone. */
-export async function findPaneSession(pane: Pane): Promise<string | null> {
-  const question = ['list-panes', '-a', '-F', '#{pane_id} #{session_id}']
+/**
+ * The id of a tmux session that shows the pane, or null when the pane is gone. A server that began
+ * after `knownAt` has the same pane ids for other panes.
+ */
+export async function findPaneSession(pane: Pane, knownAt = Infinity): Promise<string | null> {
+  const question = ['list-panes', '-a', '-F', '#{session_id} #{pane_id} #{start_time}']
   const panes = await runTmux(pane.socket, question).catch(() => '')
   const rows = panes.split('\n').map((line) => line.split(' '))
-  return rows.find(([id]) => id === pane.id)?.[1] ?? null
+  return (
+    rows.find(([, id, began]) => id === pane.id && Number(began) * 1000 <= knownAt)?.[0] ?? null
+  )
 }
 
 export async function paneExists(pane: Pane): Promise<boolean> {
