@@ -55,7 +55,7 @@ body {
 
   .page-side {
     display: block;
-    max-height: var(--phone-height);
+    height: var(--phone-height);
     overflow: auto;
   }
 }

@@ -1,0 +1,80 @@
+import type { Locator } from '@playwright/test'
+import type { Computer } from '../../dev/rig'
+import { expect, pair, test } from '../support/browser'
+import { shown, storedText } from './machine-steps'
+
+const TEN_MINUTES = 600_000
+
+async function askInClaude(computer: Computer) {
+  computer.model.script('add zod', [{ run: 'npm install zod' }, { say: 'Done.' }])
+  const pane = await computer.openClaude(await computer.makeRepo('storefront', { 'a.txt': 'a' }))
+  await pane.prompt('add zod')
+  await pane.waitForDialog()
+  return pane
+}
+
+async function secondsWaited(row: Locator) {
+  const wait = await row.getByText(/^\d+[sm]$/).innerText()
+  return parseInt(wait) * (wait.endsWith('m') ? 60 : 1)
+}
+
+async function expectRisingWait(row: Locator) {
+  const before = await secondsWaited(row)
+  await expect.poll(() => secondsWaited(row), { timeout: 65_000 }).toBeGreaterThan(before)
+}
+
+test("Acceptance check 3: a waiting session's row shows its request and a rising wait", async ({
+  page,
+  computer,
+}) => {
+  async function idleInCodex() {
+    computer.model.script('look around', [{ say: 'All in order.' }])
+    const pane = await computer.openCodex(await computer.makeRepo('billing', { 'a.txt': 'a' }))
+    await pane.prompt('look around')
+  }
+  const [claude] = await Promise.all([askInClaude(computer), idleInCodex(), pair(page, computer)])
+
+  const rows = page
+    .getByRole('button', { name: /Claude Code|Codex/ })
+    .filter({ hasText: 'updated' })
+  await expect(rows).toHaveText([
+    /^WriteClaude Code\d+[sm]npm install zod.+Waiting · updated \d+[sm] ago/,
+    /^Codex.+Idle · updated \d+[sm] ago/,
+  ])
+  await expect(page.getByRole('heading', { level: 3 })).toHaveText(['storefront', 'billing'])
+  await expect(page.getByRole('heading', { name: '1 needs you' })).toBeVisible()
+  await expect(page.getByRole('tab', { name: 'Home, 1 waiting' })).toBeVisible()
+  await expectRisingWait(rows.first())
+
+  await claude.answer('no')
+  await expect(page.getByRole('heading', { name: 'All clear' })).toBeVisible()
+})
+
+for (const [side, clockSkewMs] of [
+  ['ahead', TEN_MINUTES],
+  ['behind', -TEN_MINUTES],
+] as const) {
+  test(`a relaunch shows cached facts with true ages, with the phone's clock ten minutes ${side}`, async ({
+    page,
+    computer,
+  }) => {
+    await page.clock.setSystemTime(Date.now() + clockSkewMs)
+    await Promise.all([askInClaude(computer), pair(page, computer)])
+    await expect.poll(() => storedText(page)).toContain('npm install zod')
+
+    computer.network.cut()
+    await page.reload()
+    const row = page.getByRole('button', { name: /Claude Code.*npm install zod/ })
+    await expectRisingWait(row)
+    expect(await secondsWaited(row)).toBeLessThan(300)
+    await expect(shown(page, /^Connected/)).toHaveCount(0)
+
+    computer.network.reset()
+    await expect(
+      shown(page, /^Can't reach the computer — last seen (\d+s|[12]m) ago$/),
+    ).toBeVisible()
+    computer.network.restore()
+    await expect(shown(page, /^Connected/)).toBeVisible()
+    expect(await secondsWaited(row)).toBeLessThan(300)
+  })
+}
