@@ -5,6 +5,10 @@ import { sqlDanger } from './sql'
 const TOKENS =
   /"""[^]*?(?:"""|$)|'''[^]*?(?:'''|$)|"(?:[^"\\\n]|\\[^])*"?|'(?:[^'\\\n]|\\[^])*'?|(?<=^|\s)(?:#|\/\/) [^\n]*/g
 
+/** Substitutions and matches, but for those that evaluate their replacement. */
+const PERL_PATTERNS =
+  /\bs([/|#!])(?:(?:(?!\1|\(\?\{|@\{)[^\\]|\\.){0,2000}\1){2}(?![a-z]{0,8}e)|(?<=(?:if|unless|=~) )\/(?:[^/\\{]|\\.){0,200}\//g
+
 const DELETES =
   /\b(unlink\w*|rmtree|rmdir\w*|removedirs|rmSync|rimraf|remove_tree|remove_(dir|file|entry)\w*|rm_r?f?|removeSync|emptyDir\w*|send2trash|f?truncate(Sync)?|RemoveAll|removeItem|Remove-Item|(delete|destroy)_?(all|many|one)|drop_?(all|table|database|collection)|flush(all|db)|delete_(object|bucket|item|table|stack)s?|terminate_instances)\b|\b(os|Deno|fse?|file|FileUtils)\.remove\b|\)\.remove ?\(|\brm ?\(|\.rm\b|\b(File|Dir|Files)\.delete\b|\.(delete|drop) ?\( ?\)|\.destroy!?(?![\w(])|\b(requests|httpx|axios|session)\.delete\b|\bfrom os import [\w, ]{0,80}\b(remove|system)\b/i
 const SPAWNS =
@@ -63,7 +67,8 @@ export function codeDanger(code: string): string | null {
 }
 
 export function rateCode(call: Call, code: Arg): void {
-  const reading = read(code.text)
+  call.scope.review.budget.spend(code.text.length)
+  const reading = read(call.name === 'perl' ? code.text.replace(PERL_PATTERNS, ' ') : code.text)
   const danger = dangerOf(reading)
   if (danger) call.destroys(danger)
   else call.writes(`Runs inline ${call.name} code`)

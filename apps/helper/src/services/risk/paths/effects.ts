@@ -8,8 +8,11 @@ import { guardAt, zoneOf } from './zones'
 export type Change = 'add' | 'edit' | 'replace'
 
 const VERBS: Record<Change, string> = { add: 'Creates', edit: 'Changes', replace: 'Writes' }
-const DATABASE_FILE = /\.(db|sqlite3?|duckdb|rdb|mdb)$/i
 const SYSTEM_FOLDER = /^\/(private\/)?(etc|usr|bin|sbin|lib|boot|sys|proc|var|opt|System|Library)\b/
+
+export function isDatabase(path: string): boolean {
+  return /\.(db|sqlite3?|duckdb|rdb|mdb)$/i.test(path)
+}
 
 export function showPath(path: string, { projectRoot, home }: Place): string {
   if (path === projectRoot) return 'the project'
@@ -27,6 +30,7 @@ export function rateChange(path: string, change: Change, place: Place): Verdict 
     case 'sink':
       return null
     case 'guard':
+      if (change === 'add') return { tier: 'write', text: `Creates ${name}` }
       return grave(`Changes ${guardAt(path, place)}: ${name}`)
     case 'git':
       return grave(`Changes git's own files: ${name}`)
@@ -42,7 +46,7 @@ export function rateChange(path: string, change: Change, place: Place): Verdict 
       return harmless ? { tier: 'write', text } : grave(text)
     }
     case 'work': {
-      const irreplaceable = DATABASE_FILE.test(path) || path.endsWith('/.env')
+      const irreplaceable = isDatabase(path) || path.endsWith('/.env')
       const lost = change === 'replace' && irreplaceable && path.startsWith(place.projectRoot)
       return lost
         ? grave(`Overwrites ${name}`)

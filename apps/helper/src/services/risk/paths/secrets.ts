@@ -21,7 +21,8 @@ const SOURCE_FILE = /\.([cm]?[jt]sx?|py|go|rs|rb|java|kt|swift|php|cs|c|h|cpp|sh
 export function isSecretPath(path: string): boolean {
   const folded = path.toLowerCase()
   const name = folded.slice(folded.lastIndexOf('/') + 1)
-  if (HARMLESS.test(name) || /\/\.(ssh|aws)\/config$/.test(folded)) return false
+  if (HARMLESS.test(name) || /\/\.(ssh|aws)\/config$|\/(locales?|i18n)\/\w/.test(folded))
+    return false
   if (SECRET_NAMES.has(name) || SECRET_NAME.test(name) || SECRET_PLACE.test(folded)) return true
   if (/^\.(e|en)?[*?]+v?$/.test(name)) return true
   if (folded.endsWith(`/secrets/${name}`)) return !SOURCE_FILE.test(name)

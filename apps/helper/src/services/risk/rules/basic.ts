@@ -75,6 +75,7 @@ export const output =
     const files = known.length > 0 ? known : call.valued(flags.join(' ')).options.values(...flags)
     if (files.length === 0) call.writes()
     call.changes(files, 'replace')
+    if (call.output.origin === 'download') call.saves(files)
   }
 
 /** These flags name a command to run. */

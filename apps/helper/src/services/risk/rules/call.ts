@@ -31,7 +31,10 @@ export class Call {
     private readonly invocation: Invocation,
     private readonly syntax: Syntax = NO_SYNTAX,
     readonly output: Value = usualOutput(args, invocation.input),
-  ) {}
+  ) {
+    const length = args.reduce((sum, { text }) => sum + Math.min(text.length, 16), 0)
+    invocation.scope.review.budget.spend(0, args.length / 4 + length / 16)
+  }
 
   get scope(): Scope {
     return this.invocation.scope
@@ -99,6 +102,12 @@ export class Call {
       if (file.text !== '-')
         this.scope.reportChange(this.pathOf(file), change, this.invocation.site)
     }
+  }
+
+  /** Notes that these files now hold the call's output. */
+  saves(files: Value[]): void {
+    const content = { ...this.output, site: this.input?.site ?? this.invocation.site }
+    for (const file of files) this.scope.review.traces.contents.set(this.pathOf(file), content)
   }
 
   pathOf({ text }: Value): string {

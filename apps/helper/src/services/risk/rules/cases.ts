@@ -75,6 +75,6 @@ export function cases(table: Record<string, Rule>, valuedFlags?: string): Rule {
       call.destroys('Runs a subcommand whose name is computed')
     }
     if (row) apply(row, call)
-    else byVerbs(call)
+    else if (call.args.length > 1 || !/^(version|help)$/.test(first)) byVerbs(call)
   }
 }

@@ -37,8 +37,8 @@ export class Options {
 
   /** Whether a flag is spelled out and left on. For flags that lower a tier. */
   surely(...names: string[]): boolean {
-    const last = this.flags.findLast(({ name }) => names.includes(name.replace(/^--no-/, '--')))
-    const flag = last ?? this.flags.find(({ name }) => names.includes(name))
+    const flag = this.flags.findLast(({ name }) => names.includes(name.replace(/^--no-/, '--')))
+
     return !!flag && names.includes(flag.name) && !SWITCHED_OFF.test(flag.value?.text ?? '')
   }
 

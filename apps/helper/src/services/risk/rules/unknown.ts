@@ -2,18 +2,22 @@ import { nameOf } from '../findings'
 import { sqlDanger } from '../languages/sql'
 import { isSecretPath } from '../paths/secrets'
 import { guardAt } from '../paths/zones'
-import { textsOf, wordSet, type Arg } from '../value'
+import { textsOf, withText, wordSet, type Arg } from '../value'
 import { dryRun } from './basic'
 import type { Call, Rule } from './call'
 import { alarmIn, isCalm } from './verbs'
 
 const MAX_VERB_POSITION = 6
-const OUTPUT_FLAGS =
-  '-o --out --output --outfile --out-file --output-file --outdir --outDir --out-dir --output-dir --dest --destination --prefix --target-dir'
+const OUTPUT_FLAG =
+  /^(-o|--(out(put)?(-?([dD]ir|[fF]ile|path))?|dest(ination)?|prefix|target-dir))$/
+const COMMAND_FLAG = /^(-[cxs]|-ex|--(exec|command|cmd|run|shell|on-[a-z]+))$/
 const ALARMING_FLAG =
-  /^--(force-)?(delete|destroy|purge|wipe|drop|erase|nuke|prune|truncate|flush|reset|remove|kill|deploy|publish|push|upload|uninstall)(-(all|data|db|database|tables?|files?|existing|old|source|remote|everything))?(=true)?$|^--(dangerously-|accept-data-loss|yolo)/
+  /^--(force-)?(delete|destroy|purge|wipe|drop|erase|nuke|prune|truncate|flush|reset|remove|kill|deploy|publish|push|upload|uninstall)(-(all|data|db|database|tables?|files?|existing|old|source|remote|everything))?(=true)?$|^--(dangerously-|accept-data-loss|auto-approve|yolo)|^--(clean|rm|full-refresh|fresh|hard)$/
 const ALARMING_PAIRS =
-  /\b(migrat\w{1,5}|db|schema|database|stack|infra|cluster|env)[ :_-](down|undo|revert|redo|fresh|refresh)\b|\b(infra|stack|tf|terraform)[ :_-](apply|up)\b|\bself[ -](update|upgrade)\b/
+  /\b(migrat\w{1,5}|db|schema|database|stack|infra|cluster|env|docker|compose|dev|services)[ :_-](down|undo|revert|redo|fresh|refresh)\b|\b(infra|stack|tf|terraform)[ :_-](apply|up)\b|\bself[ -](update|upgrade)\b/
+const SCRIPT_FILE = /\.(sh|py|rb|[cm]?[jt]s|sql)$/
+const DATA_FILE =
+  /\.(jsonl?|csv|txt|md|html?|css|xml|toml|log|png|jpe?g|svg|pdf|zip|[jt]sx|com|io)$/
 const SHELL_WORDS = wordSet('sh bash zsh sudo rm')
 
 export function isDryRun({ options }: Call): boolean {
@@ -25,6 +29,17 @@ export function warnOfName(call: Call, name: string): void {
   if (effect) call.destroys(`“${nameOf(name)}” may ${effect}`)
 }
 
+/** With a tool's syntax unknown, only a flag that is spelled out can be taken to have a value. */
+function valuesAfter(args: Arg[], flag: RegExp): Arg[] {
+  return args.flatMap((arg, at) => {
+    if (flag.test(args[at - 1]?.text ?? '')) return [arg]
+    const equals = arg.text.indexOf('=')
+    return equals > 0 && flag.test(arg.text.slice(0, equals))
+      ? [withText(arg, arg.text.slice(equals + 1))]
+      : []
+  })
+}
+
 /** A program that isn't known to only read may change any path that it is given. */
 function checkPaths(call: Call): void {
   const { place } = call.scope.review
@@ -32,8 +47,7 @@ function checkPaths(call: Call): void {
   const paths = call.operands.filter(looksLikePath)
   call.changes(paths.filter((path) => guardAt(call.pathOf(path), place)))
   call.reads(paths.filter(({ text }) => isSecretPath(text)))
-  const outputs = call.valued(OUTPUT_FLAGS).options.values(...OUTPUT_FLAGS.split(' '))
-  call.changes(outputs.filter(looksLikePath))
+  call.changes(valuesAfter(call.args, OUTPUT_FLAG).filter(looksLikePath))
   call.carries('files')
 }
 
@@ -57,6 +71,11 @@ function checkTail(call: Call): void {
   const at = call.args.findIndex(({ text }) => text === '--' || SHELL_WORDS.has(text))
   const words = at < 0 ? [] : call.args.slice(call.args[at]?.text === '--' ? at + 1 : at)
   if (words.length > 1 && /^[a-z][\w-]*$/.test(words[0]?.text ?? '')) call.runs(words)
+  for (const value of valuesAfter(call.args, COMMAND_FLAG)) {
+    const line = value.text.replace(/^(shell |!)/, '')
+    const program = /^\S+(?= )/.exec(line)?.[0]
+    if (program && call.scope.review.knows(program)) call.runsScript(withText(value, line))
+  }
 }
 
 /** Rates a call by what its subcommands and flags are named. */
@@ -65,7 +84,8 @@ export const byVerbs: Rule = (call) => {
   checkTail(call)
   if (isDryRun(call)) return dryRun(call)
   const verbs = textsOf(call.operands)
-    .filter((text) => /^:?[a-z][\w:-]*$/i.test(text))
+    .map((text) => (SCRIPT_FILE.test(text) ? text.slice(text.lastIndexOf('/') + 1) : text))
+    .filter((text) => /^:?[a-z][\w:.-]*$/i.test(text) && !DATA_FILE.test(text))
     .slice(0, MAX_VERB_POSITION)
   call.writes(`Runs ${nameOf([call.name, ...verbs.slice(0, 1)].join(' '))}`)
   if (call.open && call.operands.length === 0) call.destroys('Can run any subcommand')

@@ -3,14 +3,16 @@ import { wordSet } from '../value'
 const ALARMS: [effect: string, verbs: Set<string>][] = [
   [
     'delete something',
-    wordSet(`delete del destroy purge remove rm rmi rmdir rmrf unlink erase wipe nuke prune drop dropdb
-      truncate flush flushall flushdb clean cleanup clear distclean mrproper clobber shred trash
+    wordSet(`delete del destroy purge remove rm rmi rmdir rmrf unlink erase wipe nuke prune drop tear
+      truncate flush empty deinit clean cleanup clear distclean mrproper clobber shred trash
       teardown discard expunge obliterate evict forget uninstall deprovision decommission undeploy
       unregister deregister zap implode scrub autoremove`),
   ],
   [
     'overwrite data',
-    wordSet('reset rollback restore overwrite downgrade reseed recreate reinit rewrite unapply'),
+    wordSet(
+      'reset rollback restore overwrite downgrade reseed recreate reinit rewrite unapply flash',
+    ),
   ],
   [
     'publish or deploy',
@@ -18,10 +20,7 @@ const ALARMS: [effect: string, verbs: Set<string>][] = [
       'deploy redeploy publish unpublish release promote ship rollout upload push yank submit',
     ),
   ],
-  [
-    'stop something',
-    wordSet('kill killall terminate shutdown reboot poweroff halt drain failover'),
-  ],
+  ['stop something', wordSet('kill terminate shutdown reboot poweroff halt drain failover')],
   ['take access away', wordSet('revoke rotate unpair deactivate')],
 ]
 
@@ -54,7 +53,8 @@ export function alarmIn(name: string): string | null {
     // In `build:deploy` and `test:db:reset`, the last word is still what happens.
     const decisive = /^(deploy|publish)$/.test(word) && /^(build|docs?)$/.test(words[0] ?? '')
     if (calm && !decisive && words[at - 1] !== 'db') continue
-    const effect = ALARMS.find(([, verbs]) => verbs.has(word))?.[0]
+    const stem = word.replace(/^(db|force|bulk|hard)|(all|db|data|cache|tables?)$/g, '')
+    const effect = ALARMS.find(([, verbs]) => verbs.has(word) || verbs.has(stem))?.[0]
     if (effect && !PAPERWORK.has(words[at + 1] ?? '')) return effect
   }
   return null

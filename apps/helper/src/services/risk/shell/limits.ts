@@ -1,8 +1,10 @@
+import { rescanCost } from './rescan'
+
 const MAX_LENGTH = 64 * 1024
 const MAX_DEPTH = 16
 const MAX_STEPS = 12_000
-const MAX_CHARACTERS = 16 * MAX_LENGTH
-const MAX_RESCAN = 8_000_000
+const MAX_CHARACTERS = 10 * MAX_LENGTH
+const MAX_RESCAN = 600_000
 
 /** Ends a rating early. Its message is the reason. */
 export class Unreadable extends Error {}
@@ -17,9 +19,10 @@ export class Budget {
   private rescan = MAX_RESCAN
   private depth = 0
 
-  spend(characters = 0): void {
+  spend(characters = 0, steps = 1): void {
     this.characters -= characters
-    if (--this.steps < 0 || this.characters < 0) throw new Unreadable(TOO_COMPLEX)
+    this.steps -= steps
+    if (this.steps < 0 || this.characters < 0) throw new Unreadable(TOO_COMPLEX)
   }
 
   nested<Result>(work: () => Result): Result {
@@ -33,7 +36,7 @@ export class Budget {
   admit(script: string): void {
     if (script.length > MAX_LENGTH) throw new Unreadable('Is too long to check')
     this.spend(script.length)
-    for (const { index } of script.matchAll(/\$[({[]/g)) this.rescan -= script.length - index
+    this.rescan -= rescanCost(script, this.rescan)
     if (this.rescan < 0) throw new Unreadable(TOO_COMPLEX)
   }
 }

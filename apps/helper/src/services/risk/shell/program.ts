@@ -1,13 +1,14 @@
 import { nameOf } from '../findings'
+import { rateCode } from '../languages/code'
 import { Call } from '../rules/call'
 import { unknownProgram } from '../rules/unknown'
 import { findTool } from '../tools'
-import { SOME_NAME, isHidden, wordSet, type Value } from '../value'
+import { SOME_NAME, isHidden, wordSet, type Arg, type Value } from '../value'
 import type { Invocation } from './scope'
 
 const SYSTEM_FOLDER =
-  /^(\/usr(\/local)?|\/opt\/(homebrew|local)|\/run\/current-system\/sw)?\/s?bin\/$/
-const ASKS_ABOUT_ITSELF = wordSet('--help --version -version -help')
+  /^(\/usr(\/local)?|\/opt\/(homebrew|local)|\/run\/current-system\/sw)?\/(s?bin|libexec)\/$/
+const ASKS_ABOUT_ITSELF = wordSet('--help --version -version -help -dumpversion -dumpmachine')
 /** To other programs, such as pytest or make, a lone -v means "run, and say more". */
 const SHORT_VERSION = wordSet(`node npm npx pnpm yarn bun deno ruby gem bundle php composer perl lua
   python pip uv tsc docker podman git gcc g++ cc clang tmux ssh psql mysql rustc cargo rustup nginx
@@ -17,6 +18,17 @@ function asksAboutItself(name: string, args: Value[]): boolean {
   const only = args.length === 1 ? (args[0]?.text ?? '') : ''
   const short = /^-[vVh]$/.test(only) && SHORT_VERSION.has(name.replace(/[\d.]{1,6}$/, ''))
   return short || ASKS_ABOUT_ITSELF.has(only)
+}
+
+/** A file that this same command wrote is rated by its content, like inline code. */
+function runsNewFile(call: Call, content: Arg): void {
+  const isShell =
+    !/\.(?!(ba|z)?sh$)\w+$/.test(call.name) &&
+    !/^#!.{0,40}(python|node|ruby|perl)/.test(content.text)
+  if (content.origin === 'download') call.destroys('Runs code from the network')
+  else if (content.origin !== 'typed') return
+  else if (isShell) call.runsScript(content)
+  else rateCode(call, content)
 }
 
 /** Rates one program with its arguments, and gives what it would print. */
@@ -39,6 +51,9 @@ export function runProgram(invocation: Invocation): Value {
     call.prints(defined(inner, input))
     scope.cwd = inner.cwd
   }
+
+  const content = folder && scope.review.traces.contents.get(call.pathOf(program))
+  if (content) runsNewFile(call, content)
 
   // macOS finds RM as rm. Elsewhere it is another program, so it never counts as a read.
   const tool = findTool(name.toLowerCase())

@@ -13,8 +13,8 @@ export function withRedirects(
   run: (input: Input | null) => Value,
 ): Value {
   const { scope } = frame
-  const { place, budget } = scope.review
-  const replaced: { path: string; site: Site }[] = []
+  const { place, budget, traces } = scope.review
+  const written: { path: string; site: Site; keeps: boolean }[] = []
   let input = piped
 
   for (const redirect of redirects) {
@@ -46,14 +46,17 @@ export function withRedirects(
         }
         const keeps = operator.endsWith('>>') || operator === '<>'
         scope.reportChange(path, keeps ? 'edit' : 'replace', site)
-        if (!keeps && !descriptor) replaced.push({ path, site })
+        if (!descriptor) written.push({ path, site, keeps })
       }
     }
   }
 
   const output = run(input)
-  for (const { path, site } of output.text === '' ? replaced : []) {
-    if (!path.startsWith(`${place.projectRoot}/`)) continue
+  for (const { path, site, keeps } of written) {
+    const earlier = keeps ? traces.contents.get(path) : undefined
+    const text = earlier ? `${earlier.text}\n${output.text}` : output.text
+    traces.contents.set(path, text === input?.text ? input : { text, origin: output.origin, site })
+    if (keeps || output.text !== '' || !path.startsWith(`${place.projectRoot}/`)) continue
     scope.report({ tier: 'destructive', text: `Empties ${showPath(path, place)}` }, site)
   }
   return output

@@ -4,6 +4,7 @@ import { resolvePath, zoneOf } from '../paths/zones'
 import type { Place } from '../subject'
 import { SOME_NAME, UNKNOWN, wordSet, type Arg, type Site, type Value } from '../value'
 import type { Budget } from './limits'
+import type { Traces } from './traces'
 
 export type Input = Arg & { via: 'pipe' | 'text' | 'file' }
 
@@ -21,6 +22,7 @@ export type Review = {
   place: Place
   findings: Findings
   budget: Budget
+  traces: Traces
   open: boolean
   knows(program: string): boolean
   runProgram(invocation: Invocation): Value
@@ -29,6 +31,7 @@ export type Review = {
 
 export type Machine = 'local' | 'container' | 'remote'
 
+const STEPS_PER_PATH = 6
 const SECRET_VARIABLE =
   /secret|passw(or)?d|credential|private_?key|api_?key|access_?key|(^|_)(token|pass|pat|dsn)$|_key$|database_ur[li]/i
 const PLAIN_VARIABLES = wordSet('? $ ! # RANDOM USER LOGNAME UID HOSTNAME SECONDS LINENO PPID')
@@ -68,8 +71,8 @@ export class Scope {
   }
 
   resolve(path: string): string {
-    this.review.budget.spend(path.length + this.cwd.length)
-    return resolvePath(path, this.cwd)
+    this.review.budget.spend(path.length + this.cwd.length, STEPS_PER_PATH)
+    return this.review.traces.follow(resolvePath(path, this.cwd))
   }
 
   get(name: string): Value {

@@ -3,7 +3,7 @@ import { kills, publishes, query, systemInstall, write, type Family } from '../r
 import type { Rule } from '../rules/call'
 import { cases } from '../rules/cases'
 import { byVerbs, ordinary, projectScript, targets } from '../rules/unknown'
-import { joinArgs, textsOf } from '../value'
+import { joinArgs, textsOf, type Arg } from '../value'
 import { runsInProject } from './python'
 import { afterDashes } from './wrappers'
 
@@ -13,6 +13,11 @@ const installsTarget: Rule = (call) => {
   if (!texts.includes('install')) return
   if (folders.length === 0) systemInstall(call)
   call.changes(folders.map((folder) => call.word(folder)))
+}
+
+/** In `clean build`, what is deleted is made again at once. */
+function withoutRebuild(tasks: Arg[]): Arg[] {
+  return tasks.filter(({ text }, at) => text !== 'clean' || at === tasks.length - 1)
 }
 
 const runtimeManager = cases({
@@ -71,7 +76,7 @@ export const builds: Family = {
           ...task,
           text: task.text.replace(/(?<=[a-z])Release/, ''),
         }))
-        targets(call.with(tasks))
+        targets(call.with(withoutRebuild(tasks)))
       },
     },
     '-p -x -f -D -P -pl --tests --projects --project-dir',
@@ -91,7 +96,7 @@ export const builds: Family = {
   xcodebuild: cases(
     {
       '$ -list|-showsdks|-showBuildSettings|-showdestinations|-version': inert,
-      '': (call) => targets(call.with([...call.operands, call.word('build')])),
+      '': (call) => targets(call.with([...withoutRebuild(call.operands), call.word('build')])),
     },
     '-scheme -workspace -project -configuration -destination -sdk -target -derivedDataPath -archivePath',
   ),

@@ -61,7 +61,7 @@ export const builtins: Family = {
   ...each(
     `false exit return break continue shift wait sleep unset unalias shopt setopt unsetopt umask ulimit
     jobs fg bg disown dirs times type which whereis whence where help getopts compgen let caller
-    clear tput logout rehash`,
+    clear tput logout rehash deactivate`,
     inert,
   ),
   ': true': (call) => call.prints({ text: '' }),

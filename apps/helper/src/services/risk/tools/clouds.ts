@@ -21,16 +21,25 @@ const CHANGES = wordSet(`create update put set unset modify patch apply add atta
   cancel suspend deallocate invoke send up down sync swap upgrade execute register change edit grant
   redeploy abandon schedule bulk transfer on off`)
 
+/** In `logs delete`, the first word is no verb. */
+const ALSO_NOUNS = wordSet(
+  'logs log search build dev export history query plan filter version preview check scan view',
+)
+
+const isVerb = (word: string) => ASKS.has(word) || CHANGES.has(word) || alarmIn(word) !== null
+
 /** For a service's own tool, the first word that is a verb says whether it asks or changes. */
 const service: Rule = (call) => {
   if (isDryRun(call)) return dryRun(call)
+  if (textsOf(call.args).join() === 'version') return
   const names = textsOf(call.operands)
     .filter((text) => /^[a-z][\w:-]*$/.test(text))
     .slice(0, 6)
   const words = names.flatMap(wordsOf)
   if (words.at(-1) === 'help' || call.args.at(-1)?.text === '--help') return call.writes()
   for (const [at, word] of words.entries()) {
-    if (ASKS.has(word))
+    const isSubject = ALSO_NOUNS.has(word) && words.slice(at + 1).some(isVerb)
+    if (ASKS.has(word) && !isSubject)
       return /secret|token|password|credentials/.test(words.join())
         ? showsSecret(call)
         : query(call)

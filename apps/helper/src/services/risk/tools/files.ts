@@ -1,4 +1,5 @@
 import { posix } from 'node:path'
+import { isDatabase } from '../paths/effects'
 import { zoneOf } from '../paths/zones'
 import { all, changesOperands, destroy, each, inert, listsUnder } from '../rules/basic'
 import { output, valued, wrapper, type Family } from '../rules/basic'
@@ -9,6 +10,10 @@ import { SOME_NAME, UNKNOWN, withText, type Arg } from '../value'
 const deletes: Rule = (call) => call.destroys(`Deletes ${call.list(call.operands)}`)
 const lister: Rule = (call) => listsUnder(call, call.operands)
 
+const reachesAnywhere: Rule = (call) => {
+  if (call.open && call.operands.length === 0) call.destroys('Can change any file')
+}
+
 /** Rates where cp, mv and ln put things, and gives what they take. */
 export function transfer(call: Call): Arg[] {
   const { place } = call.scope.review
@@ -16,7 +21,10 @@ export function transfer(call: Call): Arg[] {
   const alone = call.operands.length < 2
   const sources = folder || alone ? call.operands : call.operands.slice(0, -1)
   const target = folder ?? (alone ? undefined : call.operands.at(-1)) ?? call.word('.')
-  call.changes([target])
+  reachesAnywhere(call)
+  const restores =
+    isDatabase(target.text) && !/bak|backup|copy|old|test|snapshot/i.test(target.text)
+  call.changes([target], restores ? 'replace' : 'edit')
   if (zoneOf(call.pathOf(target), place) !== 'work') return sources
   // The target may be a folder, in which a source's own name decides what is replaced.
   const inside = sources.map(({ text }) =>
@@ -41,9 +49,19 @@ const move: Rule = (call) => {
   if (call.operands.at(-1)?.text === '/dev/null') call.destroys(`Deletes ${call.list(sources)}`)
 }
 
+const link: Rule = (call) => {
+  const [target] = transfer(call)
+  const name = call.operands[1]
+  if (!target || !name || /(^|\/)\.{0,2}$/.test(name.text)) return
+  const path = call.pathOf(name)
+  const from = call.options.has('-s', '--symbolic') ? call.within([call.word(`${path}/..`)]) : call
+  call.scope.review.traces.link(path, from.pathOf(target))
+}
+
 const chmod: Rule = (call) => {
   const mode = call.args.find(({ text }) => !/^(-[RfvchHLP]+|--.*)$/.test(text))
   changesOperands('edit')(call.with(call.args.filter((arg) => arg !== mode)))
+  reachesAnywhere(call)
   const text = mode?.text ?? ''
   if (/[+=][rwx]{0,3}s|^[2467]\d{3}$/.test(text))
     call.destroys('Lets a file run with raised privileges')
@@ -98,6 +116,8 @@ export const files: Family = {
   'tee sponge': (call) => {
     call.changes(call.operands, call.options.has('-a', '--append') ? 'edit' : 'replace')
     if (call.input) call.prints(call.input)
+    call.saves(call.operands)
+    reachesAnywhere(call)
   },
   mktemp: (call) => {
     call.writes('Creates a temporary file')
@@ -106,7 +126,7 @@ export const files: Family = {
   'cp gcp ditto cpy ncp': valued('-t -S --target-directory', copy),
   install: valued('-t -m -o -g --mode --target-directory', copy),
   'mv gmv': valued('-t -S --target-directory', move),
-  'ln link': valued('-t -S --target-directory', transfer),
+  'ln link': valued('-t -S --target-directory', link),
   chmod,
   'chown chgrp chattr chflags setfacl setcap chcon': destroy('Changes who owns or may use files'),
   xattr: cases({ '-d|-w': changesOperands('edit', 1), '-c': changesOperands('edit'), '': inert }),

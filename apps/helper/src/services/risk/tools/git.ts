@@ -76,7 +76,7 @@ const subcommands = cases({
     inert,
   'diff|show|cat-file|blame|annotate|range-diff|diff-tree|diff-files|diff-index': shows,
   'log|whatchanged': cases({ '-p|--patch': shows, '': output('--output') }, '-S -G --grep'),
-  grep: hook('-O', '--open-files-in-pager'),
+  grep: all(hook('-O', '--open-files-in-pager'), (call) => call.reads(call.operands.slice(1))),
   'rev-parse': (call) => {
     const { projectRoot } = call.scope.review.place
     if (call.options.has('--show-toplevel')) call.prints({ text: projectRoot })
@@ -88,7 +88,7 @@ const subcommands = cases({
   'hash-object': cases({ '-w': changesRepo, '': inert }),
   config: gitConfig,
   'add|stage': cases({ '-n|--dry-run': inert, '': write('Stages changes') }),
-  commit: write('Makes a commit'),
+  commit: cases({ '--dry-run': inert, '': write('Makes a commit') }, '-m -F --message --file'),
   push,
   checkout,
   switch: cases(
@@ -140,6 +140,7 @@ const subcommands = cases({
   ),
   remote: cases({
     'remove|rm': destroy('Removes a remote'),
+    'prune !-n|--dry-run': destroy('Deletes stale remote branches'),
     'show * !-n': query,
     'show|get-url': inert,
     $: inert,
@@ -213,6 +214,7 @@ const git: Rule = (given) => {
   if (call.options.values('--exec-path', '--config-env').length > 0) {
     call.destroys("Has git run code that isn't shown")
   }
+  if (call.operands.length === 2 && call.operands[1]?.text === '-h') return
   subcommands(call.with(call.operands).valued(''))
 }
 

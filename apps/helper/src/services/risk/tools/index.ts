@@ -18,6 +18,7 @@ import { packages } from './packages'
 import { python } from './python'
 import { search } from './search'
 import { secrets } from './secrets'
+import { services } from './services'
 import { system } from './system'
 import { text } from './text'
 import { wrappers } from './wrappers'
@@ -41,6 +42,7 @@ export const FAMILIES = [
   python,
   search,
   secrets,
+  services,
   system,
   text,
   wrappers,

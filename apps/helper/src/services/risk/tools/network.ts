@@ -64,6 +64,14 @@ function rateRequest(call: Call, { method, urls, bodies, files, headers }: Reque
   call.output.origin = 'download'
 }
 
+function savesByName(call: Call): void {
+  const files = call.operands.map((url) =>
+    withText(url, url.text.split('/').at(-1) || 'index.html'),
+  )
+  call.changes(files)
+  call.saves(files)
+}
+
 const CURL_BODIES = [
   '-d',
   '--data',
@@ -95,7 +103,7 @@ const curl: Rule = (given) => {
     headers: options.values('-H', '--header', '-A', '-e'),
   })
   output('-o', '--output', '--output-dir', '-c', '--cookie-jar', '-D', '--dump-header')(call)
-  if (options.has('-O', '--remote-name')) call.changes([call.word('.')])
+  if (options.has('-O', '--remote-name')) savesByName(call)
 }
 
 const wget: Rule = (given) => {
@@ -111,6 +119,8 @@ const wget: Rule = (given) => {
     headers: options.values('--header'),
   })
   output('-O', '-o', '-P', '--output-document', '--directory-prefix')(call)
+  if (!options.has('-O', '-P', '--output-document', '--directory-prefix', '--spider'))
+    savesByName(call)
 }
 
 const httpie: Rule = (given) => {

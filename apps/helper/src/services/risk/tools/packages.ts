@@ -45,8 +45,13 @@ export const packages: Family = {
   }),
   rpm: cases({ '-q|--query|-V': inert, '': systemInstall }),
   'pacman yay paru': cases({ '-Q|--query': inert, '-S -s|-i !-y|-u': inert, '': systemInstall }),
-  'dnf yum microdnf zypper apk snap flatpak port pkg mas choco winget scoop': cases({
+  'dnf yum microdnf zypper apk port pkg choco winget scoop': cases({
     'list|info|search|provides|repolist|installed|find|check-update|outdated': query,
+    '': systemInstall,
+  }),
+  'snap flatpak mas': cases({
+    'list|version': inert,
+    'info|find|search': query,
     '': systemInstall,
   }),
   softwareupdate: cases({ '-l|--list|--history !-i|--install': query, '': systemInstall }),

@@ -35,7 +35,7 @@ export const system: Family = {
     nproc lscpu lsblk lsusb lspci lsmod lsmem lshw lsns lslocks lsof netstat vmstat iostat mpstat pidstat
     vm_stat sw_vers system_profiler ioreg lsb_release getconf getent locale findmnt blkid ldd sensors
     memory_pressure neofetch fastfetch getenforce sestatus pmap pwdx fc-list fc-match java_home ipcs
-    pkg-config systemd-analyze systemd-detect-virt hostid infocmp getcap kextstat`,
+    pkg-config systemd-analyze systemd-detect-virt hostid infocmp getcap kextstat pbpaste`,
     inert,
   ),
   'pkill killall killall5 xkill skill taskkill': cases({ '-0 $': inert, '': kills }),
@@ -105,6 +105,12 @@ export const system: Family = {
     if (!commands.every(({ text }) => /^print\b/i.test(text)))
       changesOperands('edit')(call.valued('-c'))
   },
+  ldconfig: cases({ '-p|--print-cache': inert, '': changesSystem }),
+  lipo: cases({ '-info|-archs|-detailed_info !-create|-output': inert }),
+  sips: cases(
+    { '-g|--getProperty !-s|-z|-Z|-r|-c|--out': inert, '': changesOperands('edit') },
+    '-g -Z',
+  ),
   dscl: cases({ '-read|-list|-search': inert, '': changesSystem }),
   dscacheutil: cases({ '-flushcache': changesSystem, '': inert }),
   codesign: cases(
@@ -141,7 +147,7 @@ export const system: Family = {
   ),
   ...each(
     `useradd userdel usermod adduser deluser groupadd groupdel groupmod gpasswd passwd chpasswd chsh
-    sysadminctl dseditgroup modprobe insmod rmmod kextload kextunload setenforce ldconfig update-grub
+    sysadminctl dseditgroup modprobe insmod rmmod kextload kextunload setenforce update-grub
     grub-install update-ca-certificates locale-gen tccutil hwclock wg-quick`,
     changesSystem,
   ),

@@ -76,6 +76,7 @@ const jq: Rule = (given) => {
 const cat: Rule = (call) => {
   call.reads(call.operands)
   if (call.input && textsOf(call.operands).every((text) => text === '-')) call.prints(call.input)
+  if (textsOf(call.operands).join() === '/dev/null') call.prints({ text: '' })
 }
 
 /** Reads its first operand, and writes its second. */
