@@ -8,8 +8,8 @@ import { searchHistory } from './timeline/history'
 /** `turnId` is the turn that Codex took the message for, once it has said so. */
 type Pending = { thread: Thread; at: number; turnId: string | null }
 
-// Codex keeps whole seconds for turns, and a message is timed before it is passed on.
-const CLOCK_SLACK_MS = 5000
+// Codex's history keeps whole seconds for turns.
+const CLOCK_SLACK_MS = 1000
 
 const NEVER_READ = 'The turn ended before Codex read it.'
 const LOST = 'Codex has no record of it, after the helper lost its tie to Codex.'
@@ -58,10 +58,10 @@ export class Outbox {
     for (const { id, at } of this.host.unsettled(thread.id).messages) {
       if (this.pending.has(id)) continue
       const { turn } = thread
-      const turnId = turn && turn.startedAt < at + CLOCK_SLACK_MS ? turn.id : null
+      // The turn that it joined or began may still hold it unread.
+      const turnId = turn && (turn.startedAt <= at || !turn.hasItems) ? turn.id : null
       const message = { thread, at, turnId }
       this.pending.set(id, message)
-      // The turn that it was sent to may still hold it unread.
       await this.settle(id, message, turnId ? null : LOST)
     }
   }

@@ -7,7 +7,7 @@ import { attempt, ServerError } from './server/errors'
 import { isBusy, isTop, type Thread } from './threads/thread'
 import { entryId, toAgentItems, turnEndEntry, wholeText, type Entry } from './timeline/entry'
 import type { Item } from './wire/item'
-import type { Turn } from './wire/thread'
+import { timeInId, type Turn } from './wire/thread'
 
 type Parts = { connection: Connection; host: AgentHost; prompts: Prompts; outbox: Outbox }
 type Delta = { turnId: string; itemId: string; delta: string }
@@ -49,7 +49,8 @@ export class Turns {
   }
 
   started(thread: Thread, { id, startedAt }: Pick<Turn, 'id' | 'startedAt'>): void {
-    thread.turn = { id, startedAt: startedAt ?? this.parts.host.now() }
+    const at = timeInId(id) ?? startedAt ?? this.parts.host.now()
+    thread.turn = { id, startedAt: at, hasItems: false }
   }
 
   item(thread: Thread, turnId: string, item: Item, phase: 'started' | 'completed'): void {
@@ -136,12 +137,13 @@ export class Turns {
     const { host, prompts, outbox } = this.parts
     const entry = thread.unrecorded.note(turnId, item, phase, host.now())
     thread.updatedAt = Math.max(thread.updatedAt, item.completedAtMs ?? entry.at)
+    if (thread.turn?.id === turnId) thread.turn.hasItems = true
     if (item.type === 'userMessage') thread.firstMessage ??= wholeText(item)
     outbox.arrived(entry)
     if (phase === 'completed') {
       thread.leftRunning.delete(item.id)
       prompts.itemEnded(thread, item)
-    }
+    } else prompts.itemStarted(thread)
     return entry
   }
 

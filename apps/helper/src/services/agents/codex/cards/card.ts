@@ -12,6 +12,8 @@ export type Card = Omit<Prompt, 'key' | 'sessionId' | 'openedAt' | 'memo' | 'opt
   choices: Choice[]
   /** The item whose final status shows whether the request was allowed. */
   witness: string | null
+  /** Codex withdraws such a request before it reports why, so that looks like an answer at first. */
+  closesEarly?: boolean
 }
 
 export type Context = { cwd: string; running: Item[] }

@@ -83,5 +83,6 @@ export function commandCard(request: Request, context: Context): Card | null {
     denyEffect: denyEffect(choices, refused),
     // With an approval id, the item was running before this request and says nothing of it.
     witness: heading.kind === 'command' && !request.approvalId ? request.itemId : null,
+    closesEarly: heading.kind === 'network',
   }
 }

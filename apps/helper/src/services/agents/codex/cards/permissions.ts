@@ -53,5 +53,6 @@ export function permissionsCard(request: z.infer<typeof permissionsRequestSchema
     ],
     denyEffect: 'Codex gets none of this access, and carries on without it.',
     witness: null,
+    closesEarly: true,
   }
 }

@@ -14,6 +14,9 @@ export const SERVER_RESTARTED = byAgent("Codex's server restarted.")
 export const CLOSED_UNSEEN = byAgent(
   "It was denied or its turn was interrupted while the helper was away. Codex doesn't record which.",
 )
+export const CLOSED_WITH_ITS_CAUSE = byAgent(
+  "It closed as its turn or command was cut short. Codex doesn't say whether anyone answered.",
+)
 export const DIALOG_GONE = byAgent("Codex doesn't say what became of this dialog.")
 
 /** Codex never says who answered, so the host decides from what it passed on and the outcome. */

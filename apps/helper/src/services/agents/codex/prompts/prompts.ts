@@ -17,6 +17,7 @@ import {
   TURN_ENDED,
   WITHDRAWN,
 } from './closings'
+import { Doubts } from './doubts'
 import { hasLapsed, type Memo } from './memo'
 
 /** A request, from its arrival until its outcome is known. */
@@ -26,6 +27,7 @@ type Asked = {
   thread: Thread
   memo: Memo
   choices: Choice[]
+  closesEarly: boolean | undefined
   state: 'open' | 'resolved'
   sent: Effect | null
   /** Why it would close now if nobody answered it. */
@@ -41,6 +43,7 @@ const QUESTION_LAPSE_MS = 118_000
  */
 export class Prompts {
   private readonly asked = new Map<string, Asked>()
+  private readonly doubts = new Doubts((key, closing) => this.host.promptClosed(key, closing))
 
   constructor(
     private readonly connection: Pick<Connection, 'serverId' | 'reply' | 'emit'>,
@@ -67,14 +70,15 @@ export class Prompts {
     if (this.asked.has(key)) return
 
     const running = thread.unrecorded.running.map(({ item }) => item)
-    const { choices, witness, details = [], ...card } = cardFor(request, { ...thread, running })
+    const card = cardFor(request, { cwd: thread.cwd, running })
+    const { choices, witness, closesEarly, details = [], ...shown } = card
     if (choices.length === 0) this.connection.emit('unknown', request.name)
     const openedAt = params.startedAtMs ?? thread.updatedAt
     const lapsesAt = params.isBlocking === false ? openedAt + QUESTION_LAPSE_MS : null
     const threadId = thread.id
     const memo: Memo = { version: 1, serverId, threadId, turnId, witness, openedAt, lapsesAt }
     this.host.promptOpened({
-      ...card,
+      ...shown,
       key,
       sessionId: thread.sessionId,
       details: [...detail('Asked by', askerName(thread)), ...details],
@@ -83,7 +87,7 @@ export class Prompts {
       memo: JSON.stringify(memo),
     })
     const fresh = { state: 'open', sent: null, doom: null } as const
-    this.asked.set(key, { key, requestId, thread, memo, choices, ...fresh })
+    this.asked.set(key, { key, requestId, thread, memo, choices, closesEarly, ...fresh })
   }
 
   answer(key: string, { optionId, replies = {} }: Answer): void {
@@ -117,8 +121,14 @@ export class Prompts {
 
     const unanswered = hasLapsed(memo, this.host.now()) ? TIMED_OUT : doom
     asked.state = 'resolved'
-    this.host.promptClosed(key, sent ? answered(null) : (unanswered ?? answered(null)))
     if (!memo.witness) this.asked.delete(key)
+    if (!sent && unanswered) this.host.promptClosed(key, unanswered)
+    else if (!sent && asked.closesEarly) this.doubts.raise(thread, key)
+    else this.host.promptClosed(key, answered(null))
+  }
+
+  itemStarted(thread: Thread): void {
+    this.doubts.workWentOn(thread)
   }
 
   itemRuns(thread: Thread, itemId: string): void {
@@ -128,6 +138,9 @@ export class Prompts {
   }
 
   itemEnded(thread: Thread, item: Item): void {
+    if (item.type === 'commandExecution' && item.status !== 'completed') {
+      this.doubts.workCutShort(thread)
+    }
     const outcome = outcomeOf(item)
     for (const asked of this.witnessedBy(thread, item.id)) {
       const { state, sent, doom } = asked
@@ -138,6 +151,7 @@ export class Prompts {
   }
 
   turnEnded(thread: Thread, { id, status }: Pick<Turn, 'id' | 'status'>): void {
+    if (status !== 'completed') this.doubts.workCutShort(thread)
     for (const asked of this.of(thread)) {
       if (asked.state !== 'open' || (asked.memo.turnId ?? id) !== id) continue
       this.close(asked, asked.doom ?? (status === 'interrupted' ? INTERRUPTED : TURN_ENDED))

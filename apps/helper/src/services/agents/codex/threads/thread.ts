@@ -12,7 +12,7 @@ export type Thread = {
   name: string | null
   firstMessage: string | null
   status: Status
-  turn: { id: string; startedAt: number } | null
+  turn: { id: string; startedAt: number; hasItems: boolean } | null
   lastEndedTurnId: string | null
   /** The item ids of commands that outlived their turn. */
   leftRunning: Set<string>

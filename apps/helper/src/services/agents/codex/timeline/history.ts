@@ -24,7 +24,7 @@ type Page = { entries: Entry[]; since: number; earlier: Position | null }
  * Codex records items as they end, and a timeline shows them as they began. A record with no time of
  * its own takes the last one before it.
  */
-export function toPage(records: HistoryEntry[], earlier: Position | null): Page {
+function toPage(records: HistoryEntry[], earlier: Position | null): Page {
   const first = records.map(timeOf).find(Boolean) ?? 0
   const since = earlier ? first : 0
   let clock = first

@@ -49,3 +49,9 @@ export const turnSchema = z.object({
   ...turnEndShape,
 })
 export type Turn = z.infer<typeof turnSchema>
+
+/** A turn's id is a version 7 UUID, which holds its start to the millisecond. */
+export function timeInId(id: string): number | null {
+  const [, high, low] = /^([\da-f]{8})-([\da-f]{4})-7/.exec(id) ?? []
+  return high && low ? parseInt(high + low, 16) : null
+}
