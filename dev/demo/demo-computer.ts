@@ -52,6 +52,7 @@ export async function stageComputer(computer: Computer, { id, name, stories }: C
     const staging = story.scenes.map(async (scene) => {
       const seat = await openSeat(computer, repo, scene.agent, scene.title)
       await seat.play(scene)
+      scene.opens?.open()
       return seat
     })
     return { repo, seats: await Promise.all(staging) }

@@ -36,9 +36,11 @@ export const ERRANDS: Record<Tier, Pick<Scene, 'title' | 'prompt' | 'steps'>> = 
 
 const runTests: Step[] = [
   { run: 'npm test', reason: 'Run the tests', ask: false },
-  withOutput((output) => [
-    speak(`All green: **${countOf(Number(/pass (\d+)/.exec(output)?.[1]), 'test')}** passed.`),
-  ]),
+  withOutput((output) => {
+    const passed = /pass (\d+)/.exec(output)?.[1]
+    if (!passed) return [speak('The tests are still running. Ask me again in a moment.')]
+    return [speak(`All green: **${countOf(Number(passed), 'test')}** passed.`)]
+  }),
 ]
 
 const commit: Step[] = [

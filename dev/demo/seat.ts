@@ -59,9 +59,17 @@ export async function openSeat(
     },
 
     async raise(prompt: string) {
+      const { requests } = computer.model
+      const before = requests.length
+      const hasRun = () =>
+        requests
+          .slice(before)
+          .some((sent) => sent.prompt === null && sent.prompts.at(-1) === prompt)
       await pane.press('C-u')
       await pane.prompt(prompt)
-      await pane.waitForDialog()
+      await waitUntil(() => hasRun() || pane.hasDialog(), 'the request')
+      if (hasRun())
+        throw new Error('The agent ran that without asking, under a rule that you granted.')
     },
 
     async answer(reply: 'yes' | 'no') {

@@ -1,5 +1,5 @@
 import type { AgentKind } from '@farnod/shared/schema'
-import type { Files, Step } from '../rig'
+import type { Files, Gate, Step } from '../rig'
 
 /** A session as the visitor finds it. */
 export type Scene = {
@@ -9,6 +9,8 @@ export type Scene = {
   steps: Step[]
   /** On the screen once the scene is set. Any request before that is allowed at the keyboard. */
   until: string
+  /** Lets other scenes go on once this one is set. */
+  opens?: Gate
 }
 
 export type Story = {

@@ -7,7 +7,7 @@ import { asAgentPane, type AgentPane } from './agent-pane'
 import { writeFiles } from './files'
 import { endChild, hasEnded, quote, type Host } from './host'
 import { openShell, type PaneOptions } from './pane'
-import { noteDescendants } from './sweep'
+import { noteDescendants, noteStrayFiles } from './sweep'
 import { waitUntil } from './wait'
 
 export type CodexOptions = PaneOptions & { args?: string[] }
@@ -21,12 +21,13 @@ const DEFAULTS = {
   check_for_update_on_startup: false,
 }
 
-/** These keep Codex from calling out. */
+/** These keep Codex from calling out, and its sandbox from leaving mount points in /tmp. */
 const QUIET_TABLES = {
   '[analytics]': 'enabled = false',
   '[feedback]': 'enabled = false',
   '[otel]': 'metrics_exporter = "none"',
   '[features]': 'plugins = false\napps = false',
+  '[sandbox_workspace_write]': 'exclude_slash_tmp = true',
   '[tui]': 'show_tooltips = false\nanimations = false',
 }
 
@@ -74,6 +75,8 @@ function createServer(host: Host) {
     child.stderr?.on('data', (chunk) => (errors += chunk))
     await waitUntil(() => hasEnded(child) || isListening(socketPath), "Codex's server to listen")
     if (hasEnded(child)) throw new Error(`Codex's server ended at once: ${errors}`)
+    const socket = await realpath(socketPath)
+    await noteStrayFiles(host.folders.root, [socket, `${socket}.lock`])
     return child
   }
 

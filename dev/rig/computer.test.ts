@@ -61,6 +61,7 @@ it("inherits none of the user's variables", async () => {
   expect(stdout).toContain(`HOME=${computer.folders.home}\n`)
 })
 
-it('keeps git from climbing into the checkout', async () => {
+it('keeps git and npm from climbing into the checkout', async () => {
   expect((await computer.run('git', ['status'])).stderr).toContain('not a git repository')
+  expect((await computer.run('npm', ['prefix'])).stdout.trim()).toBe(computer.folders.root)
 })

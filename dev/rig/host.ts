@@ -32,7 +32,7 @@ function startWatchdog(folders: string[]): () => void {
   const sweeper = [process.execPath, '--import', 'tsx', 'dev/rig/sweep-entry.ts', ...folders]
   const watchdog = spawn('/bin/sh', ['-c', 'read dismissed || exec "$@"', 'watchdog', ...sweeper], {
     cwd: CHECKOUT,
-    env: {},
+    env: { PATH: process.env.PATH },
     detached: true,
     stdio: ['pipe', 'ignore', 'ignore'],
   })
@@ -70,6 +70,8 @@ export async function createHost(
 
   await Promise.all([folders.bin, join(folders.root, 'pids')].map((folder) => mkdir(folder)))
   for (const [name, path] of Object.entries(programs)) await symlink(path, join(folders.bin, name))
+  // npm climbs to the nearest package.json, which must not be the checkout's.
+  await writeFiles(folders.root, { 'package.json': '{}\n' })
   await writeFiles(folders.home, {
     '.gitconfig': GIT_CONFIG,
     // The system's profile resets PATH in the login shells that agents run commands in.

@@ -1,7 +1,7 @@
 export type { AgentPane } from './agent-pane'
 export { PAIRING_CODE, startComputer, type Computer, type ComputerOptions } from './computer'
 export type { Files } from './files'
-export { createGate, type ModelRequest, type Step } from './model/script'
+export { createGate, type Gate, type ModelRequest, type Step } from './model/script'
 export type { Pane } from './pane'
 export type { Repository } from './repository'
 export { waitUntil } from './wait'

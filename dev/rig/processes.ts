@@ -5,7 +5,7 @@ export type ProcessRow = { pid: number; parent: number; group: number; command: 
 
 export async function listLiveProcesses(): Promise<ProcessRow[]> {
   const { stdout } = await promisify(execFile)(
-    '/bin/ps',
+    'ps',
     ['-A', '-ww', '-o', 'pid=', '-o', 'ppid=', '-o', 'pgid=', '-o', 'stat=', '-o', 'command='],
     { maxBuffer: Infinity },
   )

@@ -38,6 +38,7 @@ export function locatePrograms(): Record<string, string> {
     tmux: systemProgram('tmux'),
     git: systemProgram('git'),
     curl: systemProgram('curl'),
+    ps: systemProgram('ps'),
     npm: systemProgram('npm'),
     claude: pinnedProgram('claude'),
     codex: pinnedProgram('codex'),

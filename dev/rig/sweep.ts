@@ -4,6 +4,12 @@ import { join } from 'node:path'
 import { descendantsOf, listLiveProcesses, signalProcess, type ProcessRow } from './processes'
 import { waitUntil } from './wait'
 
+const addNotes = (root: string, list: string, notes: string[]) =>
+  appendFile(join(root, list), notes.map((note) => `${note}\n`).join(''))
+
+const readNotes = async (root: string, list: string) =>
+  (await readFile(join(root, list), 'utf8').catch(() => '')).split('\n').slice(0, -1)
+
 /** Notes a child for the sweep, until the returned function is called. */
 export function noteChild(root: string, pid: number): () => void {
   const note = join(root, 'pids', String(pid))
@@ -16,8 +22,12 @@ const describe = ({ pid, group, command }: ProcessRow) => `${pid} ${group} ${com
 
 /** Notes what runs below a process that is about to be ended, and so to leave orphans. */
 export async function noteDescendants(root: string, pid: number): Promise<void> {
-  const lines = (await descendantsOf(pid)).map((row) => `${describe(row)}\n`)
-  await appendFile(join(root, 'orphans'), lines.join(''))
+  await addNotes(root, 'orphans', (await descendantsOf(pid)).map(describe))
+}
+
+/** Notes files that a program made outside the computer's own folders. */
+export function noteStrayFiles(root: string, paths: string[]): Promise<void> {
+  return addNotes(root, 'strays', paths)
 }
 
 /**
@@ -27,7 +37,7 @@ export async function noteDescendants(root: string, pid: number): Promise<void> 
  */
 export async function sweep(root: string, ...otherFolders: string[]): Promise<void> {
   const children = (await readdir(join(root, 'pids')).catch(() => [])).map(Number)
-  const orphans = (await readFile(join(root, 'orphans'), 'utf8').catch(() => '')).split('\n')
+  const orphans = await readNotes(root, 'orphans')
   const ownPrograms = [`${root}/bin/`, `node ${root}/bin/`, `${process.execPath} ${root}/bin/`]
   const frozen = new Set<number>()
   const isOurs = (row: Row) =>
@@ -51,6 +61,7 @@ export async function sweep(root: string, ...otherFolders: string[]): Promise<vo
     async () => !(await listLiveProcesses()).some((row) => frozen.has(row.pid)),
     `the processes of ${root} to end`,
   )
+  for (const file of await readNotes(root, 'strays')) await rm(file, { force: true })
   for (const folder of [...otherFolders, root]) {
     await rm(folder, { recursive: true, force: true, maxRetries: 3 })
   }

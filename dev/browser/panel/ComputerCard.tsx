@@ -40,16 +40,6 @@ export function ComputerCard({ computer, agent, onActed }: Props) {
           onPress={() => perform({ do: isCut ? 'restore' : 'cut' })}
         />
       </View>
-      {computer.seats
-        .filter(({ state }) => state !== 'ended')
-        .map((seat) => (
-          <SeatRow
-            key={seat.id}
-            seat={seat}
-            disabled={busy}
-            onAnswer={(reply) => perform({ do: 'answer', seatId: seat.id, reply })}
-          />
-        ))}
       <View style={styles.section}>
         <Text variant="label" tone="soft">
           Raise a request
@@ -66,6 +56,16 @@ export function ComputerCard({ computer, agent, onActed }: Props) {
         </View>
         {fault && <Banner tone="error" text={fault} onDismiss={() => setFault(null)} />}
       </View>
+      {computer.seats
+        .filter(({ state }) => state !== 'ended')
+        .map((seat) => (
+          <SeatRow
+            key={seat.id}
+            seat={seat}
+            disabled={busy}
+            onAnswer={(reply) => perform({ do: 'answer', seatId: seat.id, reply })}
+          />
+        ))}
     </Card>
   )
 }

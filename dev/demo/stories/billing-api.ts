@@ -70,7 +70,7 @@ const invoiceTests: Scene = {
   agent: 'claude',
   title: 'Tidy the invoice tests',
   prompt: 'Tidy the invoice tests. Nobody can tell what they check.',
-  until: 'Shall I commit',
+  until: 'Nothing is committed yet',
   steps: [
     { say: "I'll read the tests beside the code that they cover." },
     [{ read: 'test/invoices.js' }, { read: 'src/due-date.js' }],
@@ -97,7 +97,7 @@ for (const [when, issued, due] of cases) {
 - A duplicate is gone.
 - The **leap-year invoice** had no test, and has one now.
 
-Shall I commit this?`,
+Nothing is committed yet.`,
     },
   ],
 }

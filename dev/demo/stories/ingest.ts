@@ -1,4 +1,5 @@
 import { speak, withOutput, type Story } from '../story'
+import { firstRequestRaised } from './storefront'
 
 export const ingest: Story = {
   project: 'ingest',
@@ -35,6 +36,7 @@ export const ingest: Story = {
         {
           say: "Before I call it done, I'd like to check the file's history for a reason to keep the list.",
         },
+        { wait: firstRequestRaised },
         {
           run: 'git log -p -5 -- src/importer.js',
           reason: 'See whether the order of products ever mattered',

@@ -1,10 +1,15 @@
+import { createGate } from '../../rig'
 import { codeBlock, speak, withOutput, type Scene, type Story } from '../story'
+
+/** The other requests come after the destructive one, so that Home leads with it. */
+export const firstRequestRaised = createGate()
 
 const stalePrices: Scene = {
   agent: 'claude',
   title: 'Fix the stale prices',
   prompt: 'The production build still shows last month’s prices. Find out why, and fix it.',
   until: 'Rebuild from a clean copy',
+  opens: firstRequestRaised,
   steps: [
     { say: "I'll follow a price from its source to the built page." },
     [{ read: 'scripts/build.js' }, { read: 'src/prices.json' }, { read: '.cache/prices.json' }],
@@ -89,6 +94,7 @@ ${codeBlock('const order = orderSchema.parse(input)', 'js')}
 
 The schema uses the \`shape\` package in \`vendor/\`, which is not installed yet.`,
     },
+    { wait: firstRequestRaised },
     { run: 'npm install ./vendor/shape', reason: 'Add the validation package to the project' },
     withOutput(() => [
       { run: 'npm test', ask: false },
