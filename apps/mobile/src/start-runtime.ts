@@ -15,6 +15,7 @@ import { startPush } from './stores/push'
 import { startSessions } from './stores/sessions'
 import { startTemplates } from './stores/templates'
 import { startTimelines } from './stores/timelines'
+import { startTerminalTexts } from './stores/terminal-texts'
 import { startUnstagedComments } from './stores/unstaged-comments'
 
 const VAULT_RETRY_MS = 3000
@@ -34,6 +35,7 @@ const STORES: ((runtime: Runtime) => unknown)[] = [
   startPush,
   startDiffs,
   startUnstagedComments,
+  startTerminalTexts,
 ]
 
 /** iOS is merely 'inactive' under its biometric prompt, which must not cost an answer its link. */

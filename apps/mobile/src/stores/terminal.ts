@@ -59,7 +59,7 @@ export function createTerminal(hub: LinkHub, machineId: string, sessionId: strin
   }
 
   function takeFrame(frame: TerminalFrame) {
-    if (frame.frame === 1) set({ feed: { status: 'live' }, problem: null })
+    if (frame.frame === 1) set({ feed: { status: 'live' } })
     if (isLive()) set({ screen: applyFrame(get().screen, frame), seenAt: Date.now() })
   }
 
@@ -114,6 +114,7 @@ export function createTerminal(hub: LinkHub, machineId: string, sessionId: strin
   }
 
   function takeOver(destructive: string[], checkUser: () => Promise<UserCheckResult>) {
+    if (get().isAsking) return
     set({ isAsking: true, problem: null })
     gainControl(destructive, checkUser)
       .catch((error: Error) => set({ problem: error.message }))

@@ -10,7 +10,7 @@ const FULL_ENOUGH = 0.75
 
 const MAX_LINE_BYTES = 4000
 const EXCERPT_BYTES = 1000
-const LEAD_IN_BYTES = 20
+const LEAD_IN_BYTES = 12
 const NO_NEWLINE = '\\ No newline at end of file\n'
 
 function characterStart(bytes: Buffer, offset: number): number {

@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
-  path: { flex: 1, textAlign: 'left', writingDirection: 'ltr' },
+  path: { flex: 1, minWidth: 0, textAlign: 'left', writingDirection: 'ltr' },
 })

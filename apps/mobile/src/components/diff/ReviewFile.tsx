@@ -34,7 +34,7 @@ export const ReviewFile = memo(function ReviewFile(props: Props) {
           { backgroundColor: colors.card, borderColor: colors.outline },
         ]}
       >
-        {!startsCard && <Divider />}
+        {!startsCard && <Divider style={styles.rule} />}
         <Pressable
           role="button"
           aria-expanded={isOpen}
@@ -58,6 +58,7 @@ export const ReviewFile = memo(function ReviewFile(props: Props) {
 
 const styles = StyleSheet.create({
   sides: { borderLeftWidth: stroke.outline, borderRightWidth: stroke.outline, overflow: 'hidden' },
+  rule: { position: 'absolute', left: 0, right: 0 },
   top: {
     borderTopWidth: stroke.outline,
     borderTopLeftRadius: radius.lg,

@@ -1,7 +1,9 @@
 import { MAX_TERMINAL_TEXT_LENGTH, type TerminalInput } from '@farnod/shared/schema'
 import { fonts, size, space } from '@farnod/shared/theme'
-import { useRef, useState, type Dispatch, type SetStateAction } from 'react'
+import { useRef, useState } from 'react'
 import { StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native'
+import type { SessionIds } from '../../services/session-key'
+import { editTerminalText, useTerminalText } from '../../stores/terminal-texts'
 import { Field, Footer } from '../ui'
 import { KEY_MARGIN, KeyCap } from './KeyCap'
 import { typedCtrlKey, undoSmartPunctuation, withCtrl } from './typing'
@@ -15,9 +17,7 @@ const ARROWS = [
 const BAR_KEYS = 7
 const SHORT_LINE_LENGTH = 17
 
-type Props = {
-  text: string
-  setText: Dispatch<SetStateAction<string>>
+type Props = SessionIds & {
   disabled: boolean
   onSend: (input: TerminalInput) => Promise<boolean>
 }
@@ -26,7 +26,8 @@ type Props = {
  * Text waits in the field until a key sends it. A phone doesn't say when its keyboard is still
  * composing, so sending each change would type half-made words into the pane.
  */
-export function Keyboard({ text, setText, disabled, onSend }: Props) {
+export function Keyboard({ disabled, onSend, ...ids }: Props) {
+  const text = useTerminalText(ids)
   const field = useRef<TextInput>(null)
   const [isCtrlHeld, setCtrlHeld] = useState(false)
   const isTooLong = text.length > MAX_TERMINAL_TEXT_LENGTH
@@ -34,10 +35,12 @@ export function Keyboard({ text, setText, disabled, onSend }: Props) {
 
   function send(key: string | null, typed = text) {
     if (isOff) return
-    setText('')
+    editTerminalText(ids, () => '')
     setCtrlHeld(false)
     if (typed) {
-      void onSend({ text: typed }).then((arrived) => arrived || setText((later) => typed + later))
+      void onSend({ text: typed }).then(
+        (arrived) => arrived || editTerminalText(ids, (later) => typed + later),
+      )
     }
     if (key) void onSend({ key: (isCtrlHeld && withCtrl(key)) || key })
   }
@@ -45,7 +48,7 @@ export function Keyboard({ text, setText, disabled, onSend }: Props) {
   function change(next: string) {
     const key = isCtrlHeld && typedCtrlKey(text, next)
     if (key) send(key)
-    else setText(undoSmartPunctuation(text, next))
+    else editTerminalText(ids, () => undoSmartPunctuation(text, next))
   }
 
   function pressKey(event: TextInputKeyPressEvent) {

@@ -25,8 +25,6 @@ function AttachedTerminal({ machineId, sessionId, tmuxTarget }: Props) {
   const hub = useHub()
   const { bottom } = useSafeAreaInsets()
   const [terminal] = useState(() => createTerminal(hub, machineId, sessionId))
-  // Kept here, so that it outlives the keyboard when a stale link ends control.
-  const [text, setText] = useState('')
   const scrollback = useScrollback(terminal)
   const block = useLinkBlock(machineId)
   const checkUser = useUserCheck(machineId)
@@ -93,8 +91,8 @@ function AttachedTerminal({ machineId, sessionId, tmuxTarget }: Props) {
       </View>
       {hasControl && (
         <Keyboard
-          text={text}
-          setText={setText}
+          machineId={machineId}
+          sessionId={sessionId}
           disabled={needsCheck || block !== null}
           onSend={send}
         />
