@@ -1,5 +1,9 @@
 import * as Repack from '@callstack/repack'
 
+// Re.Pack's logger swallows the exception that ends a failed build. On an exit code of 0, Xcode and
+// Gradle could go on with the bundle of an earlier build.
+process.on('uncaughtExceptionMonitor', () => (process.exitCode = 1))
+
 export default Repack.defineRspackConfig(({ mode }) => ({
   context: import.meta.dirname,
   entry: './index.js',

@@ -37,9 +37,9 @@ async function bundle(platform: Platform) {
     stats: 'errors-warnings',
   })
 
-  // The command can exit 0 after a failed build, and a missing import can be a mere warning.
-  const { errors = [], warnings = [] }: StatsCompilation = JSON.parse(readFileSync(report, 'utf8'))
-  const faults = [...errors, ...warnings].map((fault) => `${fault.moduleName}\n${fault.message}`)
+  // A missing import can be a mere warning.
+  const { warnings = [] }: StatsCompilation = JSON.parse(readFileSync(report, 'utf8'))
+  const faults = warnings.map(({ moduleName, message }) => `${moduleName}\n${message}`)
   if (faults.length > 0) throw new Error(`The ${platform} bundle has faults:\n${faults.join('\n')}`)
   rmSync(report)
   announce(bundlePath(platform))

@@ -22,6 +22,10 @@ function hasNativeCode(dependency: string): boolean {
   return folders.some((folder) => existsSync(join(folder, dependency, 'android')))
 }
 
+function specOf(library: string): string | undefined {
+  return JSON.parse(readFileSync(join(library, 'package.json'), 'utf8')).codegenConfig?.name
+}
+
 const config: Config = JSON.parse(await reactNative('config'))
 const libraries = Object.values(config.dependencies)
 
@@ -39,7 +43,7 @@ async function ungenerated(platform: Platform): Promise<string[]> {
     const folder = join(outputPath, CODEGEN_FOLDERS[platform])
     const files = readdirSync(folder, { recursive: true, encoding: 'utf8' })
     return libraries
-      .flatMap(({ platforms }) => platforms.android?.libraryName ?? [])
+      .flatMap(({ root }) => specOf(root) ?? [])
       .filter((spec) => !files.some((file) => basename(file) === `${spec}.h`))
   } finally {
     rmSync(outputPath, { recursive: true })
@@ -62,11 +66,14 @@ function bundleFaults(platform: Platform): string[] {
 }
 
 report(`none of the ${libraries.length} native libraries names a reporting SDK`, reporters())
-for (const platform of PLATFORMS) {
-  report(`${platform} links every native library`, unlinked(platform))
-  report(`${platform} codegen writes every library's interface`, await ungenerated(platform))
-  report(
-    `the ${platform} bundle holds no tooling, stray network use or gap in Hermes`,
-    bundleFaults(platform),
-  )
-}
+await Promise.all(
+  PLATFORMS.map(async (platform) => {
+    const generating = ungenerated(platform)
+    report(`${platform} links every native library`, unlinked(platform))
+    report(
+      `the ${platform} bundle is product code, private and fit for Hermes`,
+      bundleFaults(platform),
+    )
+    report(`${platform} codegen writes every library's interface`, await generating)
+  }),
+)
