@@ -52,6 +52,8 @@ export function browserConfig({ mode, outputPath, demo = false }: BrowserBuild):
           },
         },
         { test: /\.m?js$/, resolve: { fullySpecified: false } },
+        // The Markdown parser is CommonJS, in a folder that declares ES modules.
+        { test: /[\\/]md4c\.js$/, type: 'javascript/auto' },
         { test: /\.css$/, type: 'css/auto' },
         { test: /\.(png|ttf)$/, type: 'asset/resource' },
       ],

@@ -49,7 +49,7 @@ test('Acceptance check 2: a wrong code makes no machine, and the right one does'
   await expect(shown(page, /^Connected/)).toBeVisible()
   await openMachines(page)
   await expect(page.getByRole('button', { name: computer.name })).toContainText(
-    /(Linux|macOS) · helper \d.*\sLast seen \d+s ago.*Connected/,
+    /(Linux|macOS) · helper \d.* last seen \d+s ago.*Connected/,
   )
 })
 

@@ -14,12 +14,13 @@ export function MachineRow({ machine }: Props) {
       title={machine.name}
       subtitle={
         <>
-          {`${OS_NAMES[machine.os]} · helper ${machine.helperVersion}\nLast seen `}
+          {OS_NAMES[machine.os]} · helper {machine.helperVersion} · last seen{' '}
           <LastSeen machineId={machine.id} />
         </>
       }
-      trailing={<LinkStatus machineId={machine.id} />}
       onPress={() => navigation.navigate('Machine', { machineId: machine.id })}
-    />
+    >
+      <LinkStatus machineId={machine.id} />
+    </ListRow>
   )
 }

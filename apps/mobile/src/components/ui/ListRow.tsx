@@ -12,10 +12,12 @@ type Props = {
   trailing?: ReactNode
   /** Makes the whole row a button, with a chevron. */
   onPress?: () => void
+  /** Stands under the words. */
+  children?: ReactNode
 }
 
 /** A row of a `<Card layout="rows">`. */
-export function ListRow({ title, subtitle, icon, trailing, onPress }: Props) {
+export function ListRow({ title, subtitle, icon, trailing, onPress, children }: Props) {
   const { colors } = useTheme()
   const content = (
     <>
@@ -27,6 +29,7 @@ export function ListRow({ title, subtitle, icon, trailing, onPress }: Props) {
             {subtitle}
           </Text>
         ) : null}
+        {children}
       </View>
       {trailing}
     </>

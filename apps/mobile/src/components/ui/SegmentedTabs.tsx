@@ -29,6 +29,7 @@ export function SegmentedTabs<Value extends string>({ tabs, selected, onSelect }
             variant="control"
             tone={value === selected ? 'paper' : 'ink'}
             maxFontSizeMultiplier={1.3}
+            style={styles.label}
           >
             {label}
           </Text>
@@ -43,11 +44,13 @@ const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', borderRadius: radius.md, overflow: 'hidden' },
   tab: {
     flexGrow: 1,
-    minWidth: '26%',
+    minWidth: size.touch,
     minHeight: size.touch,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.xs,
   },
+  // Evens the tabs out, yet lets a long label in large type take the room that it needs.
+  label: { minWidth: 72, textAlign: 'center' },
   outline: { borderWidth: stroke.outline, borderRadius: radius.md, pointerEvents: 'none' },
 })
