@@ -5,6 +5,7 @@ import { errorCode, Problem } from '../problem'
 import type { Surroundings } from '../surroundings'
 import { HELPER_VERSION } from '../version'
 import { doctorCommand } from './doctor'
+import { explainCommand } from './explain'
 import { EXIT_CODES } from './output'
 import { pairCommand } from './pair'
 import { phonesCommand } from './phones'
@@ -44,6 +45,7 @@ export async function runCli(surroundings: Surroundings): Promise<void> {
     statusCommand(),
     phonesCommand(surroundings),
     unpairCommand(surroundings),
+    explainCommand(),
     doctorCommand(surroundings),
   ]
   for (const command of commands) program.addCommand(command.copyInheritedSettings(program))

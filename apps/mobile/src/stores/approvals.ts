@@ -47,7 +47,11 @@ function apply(machineId: string, id: string, step: RequestStep) {
 async function askStates(hub: LinkHub, machineId: string, ids: string[]) {
   // If this fails the link is down, and the conversation shows the outcome once it is back.
   const states = await hub.call(machineId, 'approval.states', { ids }).catch(() => [])
-  for (const { id, state } of states) apply(machineId, id, { type: 'snapshot', state })
+  const known = requestsOn(machineId)
+  const changed = states.flatMap(({ id, state }) =>
+    known[id] ? advanceRequest(known[id], { type: 'snapshot', state }) : [],
+  )
+  if (changed.length > 0) put(machineId, changed)
 }
 
 function takeSnapshot(hub: LinkHub, machineId: string, { fleet, hello }: Snapshot) {
@@ -70,8 +74,9 @@ function takeSnapshot(hub: LinkHub, machineId: string, { fleet, hello }: Snapsho
     },
   }
   put(machineId, [...gone.map((request) => advanceRequest(request, closedUnseen)), ...open])
-  const goneIds = gone.map(({ id }) => id)
-  if (goneIds.length > 0) void askStates(hub, machineId, goneIds)
+  // Those that had closed earlier too, since the agent's record may have corrected them since.
+  const closedIds = Object.keys(requestsOn(machineId)).filter((id) => !openIds.has(id))
+  if (closedIds.length > 0) void askStates(hub, machineId, closedIds)
 }
 
 export function startApprovals({ hub, storage }: Pick<Runtime, 'hub' | 'storage'>) {

@@ -91,6 +91,8 @@ export interface AgentHost {
    */
   unsettled(sessionId: string): {
     prompts: { key: string; memo: string | null }[]
+    /** Closed with no outcome yet. Close each again once the agent's record gives one. */
+    unconfirmed: { key: string; memo: string | null }[]
     messages: { id: string; text: string; at: number }[]
   }
 }

@@ -26,6 +26,7 @@ export function hostAgent(createAgent: AgentFactory, services: Services): Agent 
     conversationReplaced: (sessionId) => timelines.reset(sessionId),
     unsettled: (sessionId) => ({
       prompts: approvals.openRequests(sessionId).map(({ key, memo }) => ({ key, memo })),
+      unconfirmed: approvals.unconfirmedIn(sessionId).map(({ key, memo }) => ({ key, memo })),
       messages: messages
         .withAgent(sessionId)
         .map((message) => ({ id: message.id, text: wordForAgent(message), at: message.at })),

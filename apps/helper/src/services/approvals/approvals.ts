@@ -50,6 +50,14 @@ export class Approvals extends EventEmitter<{ opened: [Request]; changed: [Reque
     return sessionId ? open.filter(({ asked }) => asked.sessionId === sessionId) : open
   }
 
+  /** Closed, with the agent's record still to come. */
+  unconfirmedIn(sessionId: string): Request[] {
+    return this.journal
+      .list()
+      .filter(({ asked, progress }) => asked.sessionId === sessionId && !progress.confirmed)
+      .filter((request) => !isOpen(request))
+  }
+
   openIn(sessionId: string): Approval[] {
     return this.openRequests(sessionId).map(toApproval)
   }
@@ -161,8 +169,8 @@ export class Approvals extends EventEmitter<{ opened: [Request]; changed: [Reque
     if (!before) return
     const request = { ...before, progress: advance(before.progress, step) }
     const { state } = request.progress
+    if (!isDeepStrictEqual(request.progress, before.progress)) this.journal.save(request)
     if (isDeepStrictEqual(state, before.progress.state)) return
-    this.journal.save(request)
     this.emit('changed', request)
     this.acknowledgers.get(id)?.(state)
     this.acknowledgers.delete(id)

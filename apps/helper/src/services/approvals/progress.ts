@@ -20,6 +20,8 @@ export const progressSchema = z.object({
   passed: z.nullable(passedAnswerSchema),
   /** The phone whose keys were in the terminal as the prompt closed. */
   typist: z.nullable(phoneRefSchema),
+  /** Whether the agent's own record has told how the prompt ended. */
+  confirmed: z.boolean(),
 })
 export type Progress = z.infer<typeof progressSchema>
 
@@ -30,7 +32,12 @@ export type Step =
   | { type: 'inReach' }
   | { type: 'closed'; closing: Closing; at: number; typist: PhoneRef | null }
 
-export const PENDING: Progress = { state: { status: 'pending' }, passed: null, typist: null }
+export const PENDING: Progress = {
+  state: { status: 'pending' },
+  passed: null,
+  typist: null,
+  confirmed: false,
+}
 
 /** The helper's side of the state table. A step that doesn't apply gives the same object back. */
 export function advance(progress: Progress, step: Step): Progress {
@@ -52,7 +59,9 @@ export function advance(progress: Progress, step: Step): Progress {
       return state.status === 'fallback_keyboard' ? PENDING : progress
     case 'closed': {
       const witnessed = isClosed(state) ? progress : { ...progress, typist: step.typist }
-      return { ...witnessed, state: credit(witnessed, step.closing, step.at) }
+      const { closing, at } = step
+      const confirmed = progress.confirmed || closing.by === 'agent' || closing.outcome !== null
+      return { ...witnessed, state: credit(witnessed, closing, at), confirmed }
     }
   }
 }
