@@ -3,7 +3,7 @@ import { nameOf, type Findings, type Verdict } from './findings'
 import { rateTool } from './mcp'
 import { rateChange, rateRead, showPath } from './paths/effects'
 import { followLinks } from './paths/links'
-import { resolvePath, zoneOf } from './paths/zones'
+import { guardAt, resolvePath, zoneOf } from './paths/zones'
 import { Unreadable } from './shell/limits'
 import type { Action, Place } from './subject'
 
@@ -27,20 +27,28 @@ function locate(given: string, { cwd, home }: Place): Target {
   }
 }
 
+/** A patch may name hundreds of files, all in one place. */
+const realPlaces = new WeakMap<Place, Place>()
+
 function realPlace(place: Place): Place {
-  return {
+  const real = realPlaces.get(place) ?? {
     cwd: place.cwd,
     home: realOf(place.home),
     projectRoot: realOf(place.projectRoot),
     guardedFolders: place.guardedFolders.map(realOf),
   }
+  realPlaces.set(place, real)
+  return real
 }
 
 function rateEdit({ path, real }: Target, verb: string, place: Place): Verdict {
   const written = rateChange(path, 'edit', place)
-  if (written?.tier === 'destructive') return written
-  const linked = real === path ? null : rateChange(real, 'edit', realPlace(place))
-  if (linked?.tier === 'destructive') return { ...linked, text: `${linked.text}, through a link` }
+  if (written && guardAt(path, place)) return written
+  const landed = rateChange(real, 'edit', realPlace(place))
+  if (landed?.tier === 'destructive') {
+    if (written?.tier === 'destructive') return written
+    return { ...landed, text: `${landed.text}, through a link` }
+  }
   return { tier: 'write', text: `${verb} ${showPath(path, place)}` }
 }
 
@@ -68,8 +76,11 @@ function hostOf(url: string): string {
 
 export function rateAction(action: Action, place: Place, findings: Findings): void {
   switch (action.kind) {
-    case 'command':
-      return rateCommand(action.command, place, findings)
+    case 'command': {
+      // Git reports the project's real path, which a shell may have reached through a link.
+      const cwd = place.cwd.startsWith(place.projectRoot) ? place.cwd : realOf(place.cwd)
+      return rateCommand(action.command, { ...place, cwd }, findings)
+    }
     case 'edit': {
       const target = locate(action.path, place)
       if (action.change === 'delete') {

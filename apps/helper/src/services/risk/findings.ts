@@ -26,7 +26,7 @@ export function listOf(texts: string[]): string {
 
 /** Collects the reasons of one request, each once. */
 export class Findings {
-  private tier: Tier = 'read'
+  tier: Tier = 'read'
   private readonly reasons = new Map<string, Reason>()
 
   add(verdict: Verdict | null, locate?: () => Span): void {

@@ -1,5 +1,5 @@
 import { rateCommand } from './command'
-import { nameOf, type Findings } from './findings'
+import { Findings, nameOf } from './findings'
 import { codeDanger } from './languages/code'
 import { sqlDanger } from './languages/sql'
 import { rateChange, rateRead } from './paths/effects'
@@ -10,7 +10,7 @@ import { quoteWord, wordSet } from './value'
 
 const MAX_FIELDS = 2000
 const MAX_CHECKED_LENGTH = 64 * 1024
-const MAX_COMMANDS = 8
+const MAX_COMMANDS = 4
 
 const LOOKS = wordSet('get list read search find describe show view query fetch lookup count stat')
 const IRREVERSIBLE = wordSet(`merge send pay charge refund transfer cancel stop restart apply grant
@@ -38,6 +38,13 @@ function fieldsOf(input: unknown): [string, string][] | null {
     }
   }
   return fields
+}
+
+/** The card shows the tool's arguments and not this text, so its spans would mark nothing. */
+function rateInnerCommand(command: string, place: Place, findings: Findings): void {
+  const inner = new Findings()
+  rateCommand(command, place, inner)
+  for (const reason of inner.rating().reasons) findings.add(reason)
 }
 
 function threatOf(tool: string): string | null {
@@ -75,7 +82,7 @@ export function rateTool(
     return
   }
   for (const [key, text] of fields) {
-    if (COMMAND_FIELD.test(key)) rateCommand(text, place, findings)
+    if (COMMAND_FIELD.test(key)) rateInnerCommand(text, place, findings)
     else if (CODE_FIELD.test(key)) destroys(codeDanger(text))
     else if (SQL_FIELD.test(key)) destroys(searches ? null : sqlDanger(text))
     else if (VERB_FIELD.test(key))

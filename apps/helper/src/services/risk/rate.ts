@@ -5,6 +5,9 @@ import { Findings } from './findings'
 import { toolCanDestroy } from './mcp'
 import { Unreadable } from './shell/limits'
 import type { Action, Grant, Place, Rating } from './subject'
+import { SOME_NAME } from './value'
+
+const MAX_ACTIONS = 500
 
 /** Whatever goes wrong in a rating, the request is one whose effect can't be read. */
 function safely(rate: (findings: Findings) => void): Rating {
@@ -22,6 +25,7 @@ function safely(rate: (findings: Findings) => void): Rating {
 export function rateActions(actions: Action[], place: Place): Rating {
   return safely((findings) => {
     if (actions.length === 0) throw new Unreadable("Doesn't say what it would do")
+    if (actions.length > MAX_ACTIONS) throw new Unreadable('Does too many things to check')
     for (const action of actions) rateAction(action, place, findings)
   })
 }
@@ -30,8 +34,11 @@ export function rateActions(actions: Action[], place: Place): Rating {
 export function rateGrant(grant: Grant, place: Place): Tier {
   switch (grant.kind) {
     case 'prefix': {
-      if (grant.prefix.trim() === '') return 'destructive'
-      const { tier } = safely((findings) => rateCommand(grant.prefix, place, findings, true))
+      const { tier } = safely((findings) => {
+        rateCommand(grant.prefix, place, findings, true)
+        // After a prefix such as `CI=1` or `time`, the next word is itself a command.
+        rateCommand(`${grant.prefix} ${SOME_NAME}`, place, findings)
+      })
       return higherTier('write', tier)
     }
     case 'repeat':

@@ -19,7 +19,7 @@ const DANGERS: [RegExp, string][] = [
   ],
   [/\bpg_(terminate|cancel)_backend\b|(^|; ?)(kill|shutdown)\b/, 'Stops database sessions'],
   [
-    /\\!|(^|[ ;])\.(shell|system)\b|(^|; ?)system |\b(to|from) program\b|\\gexec\b|\\[og] ?\||\b(xp_cmdshell|load_extension|writefile)\b/,
+    /\\!|(^|[ ;])\.(sh|sy)[a-z]{0,4}\b|(^|; ?)system |\b(to|from) program\b|\\gexec\b|\\[og] ?\||\b(xp_cmdshell|load_extension|writefile)\b/,
     "Runs code that can't be checked",
   ],
   [

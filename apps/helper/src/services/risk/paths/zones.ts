@@ -20,6 +20,7 @@ const GUARDS: [RegExp, string][] = [
   [/\/\.(gemini|cursor|qwen|copilot)\/(settings|cli|hooks|mcp)\.json$/, "an agent's settings"],
   [/\/(\.git\/hooks|\.husky|\.githooks|\.lefthook)(\/|$)/, 'git hooks'],
   [/\/(\.?lefthook(-local)?\.\w+|\.pre-commit-config\.ya?ml|\.huskyrc[.\w]*)$/, 'git hooks'],
+  [/\/\.(c|co|cl|cla|g|gi|h|hu)?[*?[][^/]{0,20}\//, 'hidden settings'],
   [/\/\.farnod(\/|$)/, "Farnod's own state"],
 ]
 
@@ -47,11 +48,11 @@ export function guardAt(path: string, place: Place): string | null {
   const folded = fold(path)
   const named = GUARDS.find(([pattern]) => pattern.test(folded))
   if (named) return named[1]
-  const root = fold(place.projectRoot)
   const guarded = place.guardedFolders.map(fold).some((folder) => {
+    if (!isWithin(folded, folder)) return false
     // Codex keeps its worktrees inside its own folder.
-    const inWorktree = isWithin(root, `${folder}/worktrees`) && isWithin(folded, root)
-    return isWithin(folded, folder) && !inWorktree
+    const root = fold(place.projectRoot)
+    return !(isWithin(root, `${folder}/worktrees`) && isWithin(folded, root))
   })
   return guarded ? "Farnod's or an agent's own files" : null
 }

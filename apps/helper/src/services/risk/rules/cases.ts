@@ -1,3 +1,4 @@
+import { nameOf } from '../findings'
 import { isHidden, textsOf } from '../value'
 import { dryRun, inert, query, reader } from './basic'
 import type { Call, Rule } from './call'
@@ -41,7 +42,7 @@ function apply({ words, rule }: Row, call: Call): void {
   const rest = call.args.filter((arg) => !named.includes(arg))
   const asksForHelp = rest.length === 1 && rest[0]?.text === '--help' && !words.includes(null)
   if (named.length === 0) rule(call)
-  else if (!asksForHelp) rule(call.with(rest, [call.name, ...textsOf(named)].join(' ')))
+  else if (!asksForHelp) rule(call.with(rest, nameOf([call.name, ...textsOf(named)].join(' '))))
 }
 
 /** Under a standing grant, every row counts that further arguments could reach. */
@@ -52,6 +53,7 @@ function applyReachable(rows: Row[], call: Call): void {
     const tooMany = row.ends && given.length > row.words.length
     if (!fits || tooMany || call.options.has(...row.absent)) continue
     apply(row, call)
+    if (call.scope.review.findings.tier === 'destructive') return
     if (!row.ends && row.absent.length === 0 && matches(row, call)) return
   }
   byVerbs(call)

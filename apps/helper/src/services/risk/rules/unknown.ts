@@ -12,12 +12,15 @@ const OUTPUT_FLAG =
   /^(-o|--(out(put)?(-?([dD]ir|[fF]ile|path))?|dest(ination)?|prefix|target-dir))$/
 const COMMAND_FLAG = /^(-[cxs]|-ex|--(exec|command|cmd|run|shell|on-[a-z]+))$/
 const ALARMING_FLAG =
-  /^--(force-)?(delete|destroy|purge|wipe|drop|erase|nuke|prune|truncate|flush|reset|remove|kill|deploy|publish|push|upload|uninstall)(-(all|data|db|database|tables?|files?|existing|old|source|remote|everything))?(=true)?$|^--(dangerously-|accept-data-loss|auto-approve|yolo)|^--(clean|rm|full-refresh|fresh|hard)$/
+  /^--(force-)?(delete|destroy|purge|wipe|drop|erase|nuke|prune|truncate|flush|reset|remove|kill|deploy|publish|push|upload|uninstall)(-(all|data|db|database|tables?|files?|existing|old|source|remote|everything))?(=true)?$|^-(delete|destroy|purge|erase)$|^--(delete-|destroy-|purge-|wipe-|remove-all-|dangerously-|accept-data-loss|auto-approve|yolo)|^--(clean|rm|full-refresh|fresh|hard)$/
 const ALARMING_PAIRS =
   /\b(migrat\w{1,5}|db|schema|database|stack|infra|cluster|env|docker|compose|dev|services)[ :_-](down|undo|revert|redo|fresh|refresh)\b|\b(infra|stack|tf|terraform)[ :_-](apply|up)\b|\bself[ -](update|upgrade)\b/
 const SCRIPT_FILE = /\.(sh|py|rb|[cm]?[jt]s|sql)$/
 const DATA_FILE =
   /\.(jsonl?|csv|txt|md|html?|css|xml|toml|log|png|jpe?g|svg|pdf|zip|[jt]sx|com|io)$/
+const ASKING =
+  /^(list(-[a-z]+)*|ls|ps|show\w*|info|help|status|search|why|changelog|describe|outdated|remotes|repos)$/
+const ACTING = /^(install|add|set|start|stop|restart|reload|enable|disable|mask|upgrade|update)$/
 const SHELL_WORDS = wordSet('sh bash zsh sudo rm')
 
 export function isDryRun({ options }: Call): boolean {
@@ -103,6 +106,16 @@ export const byVerbs: Rule = (call) => {
   if (pair) warnOfName(call, pair)
   checkFlags(call)
 }
+
+/** For a tool that mostly changes things: only a subcommand that plainly asks is let off. */
+export const unlessAsking =
+  (rule: Rule): Rule =>
+  (call) => {
+    const [first = '', second = ''] = textsOf(call.operands)
+    const asks =
+      ASKING.test(first) || (ASKING.test(second) && !ACTING.test(first) && !alarmIn(first))
+    return asks || textsOf(call.args).join() === '-h' ? call.writes() : rule(call)
+  }
 
 /** A script or program that no table names: its own name counts as a verb too. */
 export const unknownProgram: Rule = (call) => {

@@ -6,7 +6,7 @@ const ALARMS: [effect: string, verbs: Set<string>][] = [
     wordSet(`delete del destroy purge remove rm rmi rmdir rmrf unlink erase wipe nuke prune drop tear
       truncate flush empty deinit clean cleanup clear distclean mrproper clobber shred trash
       teardown discard expunge obliterate evict forget uninstall deprovision decommission undeploy
-      unregister deregister zap implode scrub autoremove`),
+      unregister deregister zap implode scrub autoremove undefine abandon gc userdel`),
   ],
   [
     'overwrite data',
@@ -29,6 +29,9 @@ const CALM = wordSet(`get list ls show describe view status info search find che
   lint validate verify inspect read fetch query count diff log logs history help print plan preview
   build compile assemble bundle generate gen new add create make analyze analyse audit explain report
   bench benchmark typecheck doc docs is can watch e2e install`)
+
+/** Verbs that are plain even inside a longer word, unlike the drop in dropdown. */
+const FUSED = /(delete|destroy|purge|uninstall)(?!(d|s|ed|er|r|css)$)/
 
 const PAPERWORK = wordSet('notes note status check preview plan list log logs dry dryrun docs info')
 
@@ -53,7 +56,9 @@ export function alarmIn(name: string): string | null {
     // In `build:deploy` and `test:db:reset`, the last word is still what happens.
     const decisive = /^(deploy|publish)$/.test(word) && /^(build|docs?)$/.test(words[0] ?? '')
     if (calm && !decisive && words[at - 1] !== 'db') continue
-    const stem = word.replace(/^(db|force|bulk|hard)|(all|db|data|cache|tables?)$/g, '')
+    const stem =
+      FUSED.exec(word)?.[0] ??
+      word.replace(/^(db|force|bulk|hard)|(all|db|data|cache|tables?|snapshots?)$/g, '')
     const effect = ALARMS.find(([, verbs]) => verbs.has(word) || verbs.has(stem))?.[0]
     if (effect && !PAPERWORK.has(words[at + 1] ?? '')) return effect
   }

@@ -31,7 +31,7 @@ export function assign(name: string, value: Arg, scope: Scope): void {
 
 /** The shell runs a substitution in `a[$(…)]` wherever it takes that text as a number or name. */
 export function checkSubscript({ text, site }: Arg, scope: Scope): void {
-  if (/^\w+\[(\$\(|`)/.test(text)) {
+  if (/\w\[[^\]\n]{0,40}(\$\(|`)/.test(text)) {
     scope.report({ tier: 'destructive', text: 'Hides a command in an array index' }, site)
   }
 }

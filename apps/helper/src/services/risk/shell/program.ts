@@ -60,7 +60,7 @@ export function runProgram(invocation: Invocation): Value {
   if (isHidden(name) || (/[*?[(]|^=/.test(name) && !tool)) {
     call.destroys('Runs a command whose name is computed')
   } else if (tool) {
-    const genuine = name === name.toLowerCase() && (!folder || SYSTEM_FOLDER.test(folder))
+    const genuine = folder ? SYSTEM_FOLDER.test(folder) : name === name.toLowerCase()
     if (!genuine) call.writes(`Runs ${nameOf(program.text)}`)
     if (!asksAboutItself(name, args)) tool(call)
   } else if (!defined) {

@@ -11,6 +11,7 @@ export function withRedirects(
   frame: Frame,
   piped: Input | null,
   run: (input: Input | null) => Value,
+  lastOperand?: string,
 ): Value {
   const { scope } = frame
   const { place, budget, traces } = scope.review
@@ -56,7 +57,11 @@ export function withRedirects(
     const earlier = keeps ? traces.contents.get(path) : undefined
     const text = earlier ? `${earlier.text}\n${output.text}` : output.text
     traces.contents.set(path, text === input?.text ? input : { text, origin: output.origin, site })
-    if (keeps || output.text !== '' || !path.startsWith(`${place.projectRoot}/`)) continue
+    // In `sort a > a`, the shell empties the file before it is read.
+    const readsIt =
+      output.origin === 'files' && !!lastOperand && scope.resolve(lastOperand) === path
+    if (keeps || !(readsIt || output.text === '') || !path.startsWith(`${place.projectRoot}/`))
+      continue
     scope.report({ tier: 'destructive', text: `Empties ${showPath(path, place)}` }, site)
   }
   return output

@@ -1,4 +1,7 @@
 const NEARBY = 200
+// The parser's fixed work for each, in characters.
+const LEAST_OPEN_COST = 8000
+const HEREDOC_COST = 500
 const CLOSERS: Record<string, string> = { '(': ')', '{': '}', '[': ']', '"': '"', '`': '`' }
 
 /** Whether the bracket at the start of a text plainly closes in it. In doubt, it doesn't. */
@@ -24,8 +27,11 @@ function closes(text: string): boolean {
  */
 export function rescanCost(script: string, limit: number): number {
   let cost = 0
-  for (const { index } of script.matchAll(/\$[({[]|[<>]\(/g)) {
-    if (!closes(script.slice(index + 1, index + NEARBY))) cost += script.length - index
+  for (const { 0: opener, index } of script.matchAll(/\$[({[]|[<>]\(|<<(?!\()/g)) {
+    if (opener === '<<') cost += HEREDOC_COST
+    else if (!closes(script.slice(index + 1, index + NEARBY))) {
+      cost += Math.max(script.length - index, LEAST_OPEN_COST)
+    }
     if (cost > limit) break
   }
   return cost

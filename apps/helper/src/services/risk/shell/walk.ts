@@ -65,10 +65,15 @@ function command(node: Command, frame: Frame, piped: Input | null): Value {
   if (hasComputedName(node)) {
     scope.report({ tier: 'destructive', text: 'Runs a command whose name is computed' }, site)
   }
-  return withRedirects(node.redirects, frame, piped, (input) =>
-    words.length > 0
-      ? review.runProgram({ words, input, scope, site, open: review.open })
-      : NOTHING,
+  return withRedirects(
+    node.redirects,
+    frame,
+    piped,
+    (input) =>
+      words.length > 0
+        ? review.runProgram({ words, input, scope, site, open: review.open })
+        : NOTHING,
+    words.at(-1)?.text,
   )
 }
 

@@ -59,13 +59,13 @@ const printf: Rule = (given) => {
 
 export const builtins: Family = {
   ...each(
-    `false exit return break continue shift wait sleep unset unalias shopt setopt unsetopt umask ulimit
-    jobs fg bg disown dirs times type which whereis whence where help getopts compgen let caller
+    `false exit return break continue shift wait sleep unalias shopt setopt unsetopt umask ulimit
+    jobs fg bg disown dirs times type which whereis whence where help getopts compgen caller
     clear tput logout rehash deactivate`,
     inert,
   ),
   ': true': (call) => call.prints({ text: '' }),
-  'test [': ({ args, scope }) => args.forEach((arg) => checkSubscript(arg, scope)),
+  'test [ let unset': ({ args, scope }) => args.forEach((arg) => checkSubscript(arg, scope)),
   'cd pushd chdir': changeFolder,
   popd: (call) => changeFolder(call.with([call.word('-')])),
   pwd: (call) => call.prints({ text: call.scope.cwd }),

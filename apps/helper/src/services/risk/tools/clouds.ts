@@ -2,7 +2,7 @@ import { all, configures, deploys, destroy, dropsData, dryRun, each, inert } fro
 import { query, showsSecret, systemInstall, uploads, write, type Family } from '../rules/basic'
 import type { Rule } from '../rules/call'
 import { cases } from '../rules/cases'
-import { byVerbs, isDryRun, ordinary } from '../rules/unknown'
+import { byVerbs, isDryRun, ordinary, unlessAsking } from '../rules/unknown'
 import { alarmIn, wordsOf } from '../rules/verbs'
 import { textsOf, wordSet } from '../value'
 import { sqlClient } from './databases'
@@ -153,7 +153,7 @@ export const clouds: Family = {
   'puppet chef-client salt salt-call nixos-rebuild darwin-rebuild home-manager chezmoi stow': cases(
     {
       'status|diff|list|generations|build|parser': write(),
-      '': configures,
+      '': unlessAsking(configures),
     },
   ),
   'vercel vc now surge': cases(
@@ -161,7 +161,7 @@ export const clouds: Family = {
       'ls|list|inspect|logs|whoami|pull|dev|build|link|help|teams|init': write(),
       'env|domains|dns|alias|project|projects|certs|secrets ls|list|pull|inspect': query,
       'rm|remove': removesCloud,
-      '': deploys,
+      '': unlessAsking(deploys),
     },
     HOST_VALUED,
   ),

@@ -86,6 +86,8 @@ const build: Rule = (call) => {
 
 const docker: Rule = cases({
   compose,
+  'history rm': removes,
+  'history import|export': write(),
   'ps|images|logs|inspect|version|info|stats|top|port|history|diff|events|ls|list|df|du|show|exists':
     inert,
   'exec|run|create': containerCommand,
@@ -155,7 +157,7 @@ export const containers: Family = {
     KUBE_VALUED,
   ),
   kustomize: cases({ 'build|version !-o|--output|--enable-exec': inert }),
-  'helmfile skaffold tilt kapp istioctl': cases(
+  'helmfile skaffold tilt kapp istioctl kompose tk ko': cases(
     { 'apply|sync|run|dev|up|down|install': changesCluster },
     '-e -f -p',
   ),

@@ -140,7 +140,7 @@ const subcommands = cases({
   ),
   remote: cases({
     'remove|rm': destroy('Removes a remote'),
-    'prune !-n|--dry-run': destroy('Deletes stale remote branches'),
+
     'show * !-n': query,
     'show|get-url': inert,
     $: inert,
@@ -148,7 +148,7 @@ const subcommands = cases({
   }),
   worktree: cases({
     list: inert,
-    'remove|prune !-n|--dry-run': destroy('Deletes a worktree'),
+    remove: destroy('Deletes a worktree'),
     '': changesRepo,
   }),
   submodule: cases({
@@ -198,6 +198,7 @@ const subcommands = cases({
     'install|uninstall': destroy('Changes git hooks'),
   }),
   maintenance: cases({ 'start|register|stop|unregister': configures, '': changesRepo }),
+  'credential reject|erase|approve': configures,
   credential: showsSecret,
   'send-email': uploads,
   'merge|revert|cherry-pick|am|init|update-index|repack|pack-refs|rerere|subtree': changesRepo,

@@ -11,8 +11,9 @@ const LOOSENS =
 
 const agent = cases({
   'mcp|config|plugin|plugins|features|login|auth list|ls|get|status': write(),
-  'mcp|config|plugin|plugins|features|extensions|login|logout|auth|update|install|setup-token':
+  'mcp|config|plugin|plugins|features|extensions|login|logout|auth|update|install|uninstall|setup-token':
     changesAgent,
+  '* delete': destroy("Deletes an agent's data"),
   '': (call) => {
     const flags = textsOf(call.args).filter((text) => !text.includes(' '))
     call.writes('Starts another agent')

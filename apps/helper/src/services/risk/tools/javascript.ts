@@ -12,7 +12,7 @@ import {
 } from '../rules/basic'
 import type { Rule } from '../rules/call'
 import { cases } from '../rules/cases'
-import { ordinary, projectScript, targets } from '../rules/unknown'
+import { ordinary, projectScript, targets, unlessAsking } from '../rules/unknown'
 import { isCalm } from '../rules/verbs'
 import { joinArgs, withText, wordSet } from '../value'
 import { interpreter } from './interpreters'
@@ -66,7 +66,7 @@ const scriptOrProgram: Rule = (call) => {
 }
 
 const CHANGES =
-  'install|i|in|add|ci|uninstall|un|remove|rm|r|update|up|upgrade|dedupe|rebuild|prune'
+  'install|i|in|install-test|add|ci|uninstall|un|remove|rm|r|update|up|upgrade|dedupe|rebuild|prune'
 const VALUED =
   '--prefix --workspace -C --dir --filter -F --cwd --registry --loglevel --tag --otp --location'
 
@@ -147,7 +147,7 @@ export const javascript: Family = {
     use: write(),
     'exec *': (call) => call.runs(call.args),
     pin: installs,
-    '': systemInstall,
+    '': unlessAsking(systemInstall),
   }),
   lerna: cases(
     { exec: packageRunner, run: projectScript, 'ls|list|changed': inert, version: publishes },
@@ -160,13 +160,18 @@ export const javascript: Family = {
     else targets(own.with([...call.args, ...named]))
   },
   'run-s run-p npm-run-all gulp grunt': targets,
-  tsc: cases({ '--clean': cleans, '--showConfig|--listFilesOnly': inert, '': ordinary }),
+  tsc: cases({ '--showConfig|--listFilesOnly': inert, '': ordinary }),
+  playwright: cases({
+    'install --with-deps': systemInstall,
+    'install-deps|uninstall': systemInstall,
+    '': ordinary,
+  }),
   prettier: checker('-c|--check|-l|--list-different'),
   'kill-port fkill killport': kills,
   'semantic-release release-it np gh-pages': cases({ '--dry-run': dryRun, '': publishes }),
   eas: cases({ 'update|submit|deploy': deploys, 'build --auto-submit': deploys }),
   ...each(
-    `jest vitest mocha ava tap jasmine karma playwright cypress detox eslint oxlint stylelint biome knip
+    `jest vitest mocha ava tap jasmine karma cypress detox eslint oxlint stylelint biome knip
     madge depcheck vue-tsc svelte-check tsup esbuild rollup webpack rspack parcel babel swc postcss sass
     tailwindcss typedoc markdownlint markdownlint-cli2 cspell commitlint lint-staged ncu serve
     http-server lighthouse graphql-codegen openapi-typescript`,

@@ -11,7 +11,14 @@ import {
 } from '../rules/basic'
 import type { Rule } from '../rules/call'
 import { cases } from '../rules/cases'
-import { byVerbs, ordinary, projectScript, targets, warnOfName } from '../rules/unknown'
+import {
+  byVerbs,
+  ordinary,
+  projectScript,
+  targets,
+  warnOfName,
+  unlessAsking,
+} from '../rules/unknown'
 import { checker } from './javascript'
 import { runsInProject } from './python'
 import { runsFile } from './shells'
@@ -77,7 +84,7 @@ export const languages: Family = {
     '* list': inert,
     'run *': runsInProject(),
     'check|doc|override': write(),
-    '': systemInstall,
+    '': unlessAsking(systemInstall),
   }),
   rustc: cases({ '$ --print|--explain|-V': inert, '': ordinary }, '--print --explain'),
   'rustfmt stylua dprint taplo': checker('--check'),
@@ -134,7 +141,7 @@ export const languages: Family = {
     'restore|publish|add|remove|build|test|new|pack|format': ordinary,
   }),
   java: (call) => byVerbs(call.valued('-cp -classpath --class-path')),
-  'javap jps jdeps': inert,
+  'javap jps': inert,
   'zig dune stack cabal opam nimble luarocks cpan cpanm': cases({
     'version|env|list': inert,
     'install|upgrade|remove|uninstall': systemInstall,

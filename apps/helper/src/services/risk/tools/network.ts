@@ -5,12 +5,13 @@ import { query, uploads, valued, type Family } from '../rules/basic'
 import type { Call, Rule } from '../rules/call'
 import { cases } from '../rules/cases'
 import { alarmIn } from '../rules/verbs'
-import { isSecret, joinArgs, textsOf, withText, type Arg } from '../value'
+import { isHidden, isSecret, joinArgs, textsOf, withText, type Arg } from '../value'
 import { transfer } from './files'
 import { shell } from './shells'
 
 const LOOPBACK =
   /^(\w+:\/\/)?([^/@]*@)?(localhost|127\.[\d.]+|0\.0\.0\.0|\[::1\]|(?=:\d))(:[^/@]*)?([/?]|$)/
+const MOVES_MONEY = /^(refunds?|charges|payouts|transfers)$/
 const REMOTE_PATH = /^[^/]*:/
 
 type Request = { method: string; urls: Arg[]; bodies: Arg[]; files: Arg[]; headers: Arg[] }
@@ -21,7 +22,8 @@ function rateRequest(call: Call, { method, urls, bodies, files, headers }: Reque
     /^(?:\w+:\/\/)?(?:[^/@]*@)?([^/?]+)/.exec(urls[0]?.text ?? '')?.[1] ?? 'a server',
   )
   const isInput = ({ text }: Arg) => /^(-|\.|\/dev\/stdin)$/.test(text)
-  const sent = [...bodies, ...(call.input && files.some(isInput) ? [call.input] : [])]
+  const queries = urls.filter(({ text }) => isHidden(text.split('?')[1] ?? ''))
+  const sent = [...bodies, ...queries, ...(call.input && files.some(isInput) ? [call.input] : [])]
   const named = files.filter((file) => !isInput(file))
   call.reads(named)
   call.writes(`Sends a request to ${host}`)
@@ -52,7 +54,12 @@ function rateRequest(call: Call, { method, urls, bodies, files, headers }: Reque
           ?.split('/')
           .slice(1) ?? [],
     )
-    const alarm = steps.slice(-3).find((step) => alarmIn(step) && !/upload|submit|push/.test(step))
+    const alarm = steps
+      .slice(-3)
+      .find(
+        (step) =>
+          (alarmIn(step) && !/upload|submit|push/.test(step)) || (!local && MOVES_MONEY.test(step)),
+      )
     if (alarm) call.destroys(`Asks ${host} to “${nameOf(alarm)}”`)
     const danger = sqlDanger(
       textsOf(bodies)

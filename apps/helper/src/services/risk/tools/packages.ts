@@ -10,7 +10,7 @@ import {
   type Family,
 } from '../rules/basic'
 import { cases } from '../rules/cases'
-import { byVerbs } from '../rules/unknown'
+import { byVerbs, unlessAsking } from '../rules/unknown'
 
 export const packages: Family = {
   brew: cases({
@@ -25,14 +25,14 @@ export const packages: Family = {
     'bundle dump': write(),
     services: destroy('Starts, stops or changes a service'),
     '-n|--dry-run': dryRun,
-    '': systemInstall,
+    '': unlessAsking(systemInstall),
   }),
   'apt apt-get aptitude apt-mark': cases(
     {
       'list|show|search|policy|depends|rdepends|showmanual|showhold': inert,
       '-s|--simulate|--dry-run': dryRun,
       'download|source|changelog': query,
-      '': systemInstall,
+      '': unlessAsking(systemInstall),
     },
     '-o -t',
   ),
@@ -41,23 +41,30 @@ export const packages: Family = {
     '-i|-r|-P|--install|--remove|--purge|--configure': systemInstall,
     '-l|-L|-s|-S|-c|-I|--list|--listfiles|--status|--search|--print-architecture|--get-selections':
       inert,
-    '': systemInstall,
+    '': unlessAsking(systemInstall),
   }),
-  rpm: cases({ '-q|--query|-V': inert, '': systemInstall }),
-  'pacman yay paru': cases({ '-Q|--query': inert, '-S -s|-i !-y|-u': inert, '': systemInstall }),
+  rpm: cases({ '-q|--query|-V': inert, '': unlessAsking(systemInstall) }),
+  'pacman yay paru': cases({
+    '-Q|--query': inert,
+    '-S -s|-i !-y|-u': inert,
+    '': unlessAsking(systemInstall),
+  }),
   'dnf yum microdnf zypper apk port pkg choco winget scoop': cases({
     'list|info|search|provides|repolist|installed|find|check-update|outdated': query,
-    '': systemInstall,
+    '': unlessAsking(systemInstall),
   }),
   'snap flatpak mas': cases({
     'list|version': inert,
     'info|find|search': query,
-    '': systemInstall,
+    '': unlessAsking(systemInstall),
   }),
-  softwareupdate: cases({ '-l|--list|--history !-i|--install': query, '': systemInstall }),
+  softwareupdate: cases({
+    '-l|--list|--history !-i|--install': query,
+    '': unlessAsking(systemInstall),
+  }),
   'add-apt-repository apt-key dpkg-reconfigure installer emerge easy_install nix-channel':
     systemInstall,
-  'nix-env': cases({ '-q|--query': inert, '': systemInstall }),
+  'nix-env': cases({ '-q|--query': inert, '': unlessAsking(systemInstall) }),
   'nix-collect-garbage': cleans,
   nix: cases({
     'profile install|add|remove|upgrade': systemInstall,

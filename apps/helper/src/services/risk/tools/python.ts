@@ -4,7 +4,7 @@ import { all, cleans, configures, dropsData, dryRun, each, inert, installs } fro
 import { publishes, query, systemInstall, write, type Family } from '../rules/basic'
 import type { Rule } from '../rules/call'
 import { cases } from '../rules/cases'
-import { ordinary, targets } from '../rules/unknown'
+import { ordinary, targets, unlessAsking } from '../rules/unknown'
 import { sqlClient } from './databases'
 import { checker, packageRunner } from './javascript'
 
@@ -70,7 +70,7 @@ export const python: Family = {
     UV_VALUED,
   ),
   uvx: packageRunner,
-  pipx: cases({ run: packageRunner, 'list|environment': inert, '': systemInstall }),
+  pipx: cases({ run: packageRunner, 'list|environment': inert, '': unlessAsking(systemInstall) }),
   'poetry pipenv pdm hatch rye pixi': cases(
     {
       run: runsInProject('-e'),
@@ -79,7 +79,7 @@ export const python: Family = {
       'env info|list|show': inert,
       'config --list': inert,
       'config * * !--local': configures,
-      'self|global': systemInstall,
+      'self|global': unlessAsking(systemInstall),
       'add|remove|install|uninstall|update|sync|lock': installs,
     },
     '-C --directory',

@@ -8,7 +8,7 @@ import {
   showsSecret,
   uploads,
 } from '../rules/basic'
-import { write, type Family } from '../rules/basic'
+import { kills, write, type Family } from '../rules/basic'
 import type { Rule } from '../rules/call'
 import { cases } from '../rules/cases'
 import { afterDashes } from './wrappers'
@@ -31,6 +31,7 @@ export const secrets: Family = {
     },
     '-f -t -b -C -N -P -F -R -E',
   ),
+  'ssh-agent': cases({ '-k': kills }),
   'ssh-add': cases({ '-l|-L': inert, '-d|-D': changesKeys, '': write() }),
   openssl: cases(
     {

@@ -24,7 +24,7 @@ export const services: Family = {
   ),
   ollama: cases({ 'list|ls|ps|show': inert, 'run|pull': write() }),
   nuget: cases({ 'restore|install': installs }),
-  rabbitmqctl: cases({ 'stop|stop_app': kills }),
+  rabbitmqctl: cases({ 'stop|stop_app': kills }, '-n'),
   'kafka-consumer-groups kafka-consumer-groups.sh': cases({ '--execute': dropsData }),
   mc: cases({ 'cp|mirror|mv|put|pipe': uploads, rb: dropsData }),
   'ddev lando valet': cases({ 'install|trust': configures, share: deploys }),

@@ -13,7 +13,7 @@ export function runsUnseen(call: Call, code: Arg | null): void {
 
 /** Runs a script file, which is rated like any program of the project. */
 export function runsFile(call: Call, [file, ...args]: Arg[]): void {
-  if (!file) return call.runs([])
+  if (!file) return call.input ? runsUnseen(call, call.input) : call.runs([])
   if (isStream(file.text) || /^https?:/.test(file.text)) return runsUnseen(call, file)
   if (isSecretPath(file.text)) return call.reads([file])
   const name = file.text.slice(file.text.lastIndexOf('/') + 1)

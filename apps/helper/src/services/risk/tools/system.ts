@@ -10,6 +10,7 @@ import {
 } from '../rules/basic'
 import type { Rule } from '../rules/call'
 import { cases } from '../rules/cases'
+import { unlessAsking } from '../rules/unknown'
 import { textsOf } from '../value'
 
 const changesSystem = destroy("Changes the computer's settings")
@@ -21,12 +22,15 @@ const schedules = destroy('Changes scheduled jobs')
 const showsOrSets = (flags = '', sets = '--set'): Rule =>
   cases({ [sets]: changesSystem, $: inert, '': changesSystem }, flags)
 
-/** Only asks when one of its words says so. */
+/** Only asks when its first word says so. */
 const asksBy =
   (asking: RegExp, otherwise: Rule): Rule =>
   (call) => {
-    const verb = textsOf(call.args).find((text) => !/^--(?!list|get|status|state)/.test(text))
-    if (verb === undefined ? call.open : !asking.test(verb)) otherwise(call)
+    const [verb, ...rest] = textsOf(call.args).filter((text) => text !== '--no-pager')
+    const alsoActs = rest.some((text) =>
+      /^-{1,2}(set|add|remove|forget|enable|disable|[dcFe]$)/.test(text),
+    )
+    if (verb === undefined ? call.open : alsoActs || !asking.test(verb)) otherwise(call)
   }
 
 export const system: Family = {
@@ -35,10 +39,12 @@ export const system: Family = {
     nproc lscpu lsblk lsusb lspci lsmod lsmem lshw lsns lslocks lsof netstat vmstat iostat mpstat pidstat
     vm_stat sw_vers system_profiler ioreg lsb_release getconf getent locale findmnt blkid ldd sensors
     memory_pressure neofetch fastfetch getenforce sestatus pmap pwdx fc-list fc-match java_home ipcs
-    pkg-config systemd-analyze systemd-detect-virt hostid infocmp getcap kextstat pbpaste`,
+    pkg-config systemd-detect-virt hostid infocmp getcap kextstat pbpaste`,
     inert,
   ),
   'pkill killall killall5 xkill skill taskkill': cases({ '-0 $': inert, '': kills }),
+  'ipcrm tcpkill': kills,
+  'systemd-analyze': asksBy(/^(blame|time|critical-chain|verify|security|calendar)$/, write()),
   fuser: cases({ '-k|--kill': kills, '': inert }),
   ss: cases({ '-K|--kill': kills, '-D|--diag': write(), '': inert }),
   'shutdown reboot halt poweroff init telinit': destroy('Shuts down or restarts the computer'),
@@ -64,11 +70,15 @@ export const system: Family = {
       [`status|show|cat|is-active|is-enabled|is-failed|is-system-running|get-default|list-units|
       list-unit-files|list-timers|list-sockets|list-dependencies|list-jobs`]: inert,
       $: inert,
-      '': changesService,
+      '': unlessAsking(changesService),
     },
     '-t --type --state -p --property -n',
   ),
-  'service rc-service': cases({ '* status': inert, '--status-all': inert, '': changesService }),
+  'service rc-service': cases({
+    '* status': inert,
+    '--status-all': inert,
+    '': unlessAsking(changesService),
+  }),
   'launchctl supervisorctl': asksBy(
     /^(list|print|status|getenv|blame|version|tail|pid)/,
     changesService,
@@ -85,7 +95,7 @@ export const system: Family = {
     'stop|restart|reload|graceful|trust': changesService,
   }),
   crontab: cases({ '$ -l !-r|-e': inert, '': schedules }, '-u'),
-  'at batch atrm': schedules,
+  'at batch atrm': cases({ '-l|-c !-r|-d': inert, '': schedules }),
   atq: inert,
   'timedatectl hostnamectl localectl loginctl resolvectl networkctl': asksBy(
     /^(status|show|list|timesync-status)/,
@@ -93,11 +103,11 @@ export const system: Family = {
   ),
   'defaults gsettings dconf': cases({
     'read|read-type|domains|find|get|list|list-keys|list-schemas|list-recursively|dump': inert,
-    '': configures,
+    '': unlessAsking(configures),
   }),
   'networksetup systemsetup scutil pmset csrutil spctl fdesetup tmutil mdutil pkgutil nvram update-alternatives':
     asksBy(
-      /^-{0,2}(get|list|status|show|print|dns|proxy|nwi|latest|destinationinfo|pkgs|pkg-info|files|display|query)|^-[gps]$/,
+      /^-{0,2}(get|list|status|show|print|dns|proxy|nwi|latest|destinationinfo|pkgs|pkg-info|files|display$|query)|^-[gps]$/,
       changesSystem,
     ),
   plistbuddy: (call) => {
@@ -131,7 +141,11 @@ export const system: Family = {
   route: cases({ get: inert, $: inert, '': changesSystem }),
   arp: cases({ '-d|-s|-f': changesSystem, '': inert }),
   nmcli: cases({ '* show|status|list': inert, '* $': inert, $: inert, '': changesSystem }),
-  'nvidia-smi': cases({ '-pm|-pl|-ac|-lgc|-r|--gpu-reset': changesSystem, '': inert }),
+  'nvidia-smi': cases({
+    '-pm|-pl|-ac|-lgc|-r|--gpu-reset|-c|-e|-mig': changesSystem,
+    'mig|drain': changesSystem,
+    '': inert,
+  }),
   'iptables ip6tables': cases(
     { '-L|-S|--list !-F|-Z|-X': inert, '': changesSystem },
     '-A -D -I -j -P -t',

@@ -1,7 +1,7 @@
 import { readAwk } from '../languages/awk'
 import { readSed } from '../languages/sed'
 import { all, changesOperands, each, hook, inert } from '../rules/basic'
-import { output, reader, showsSecret, valued, write, type Family } from '../rules/basic'
+import { output, query, reader, showsSecret, valued, write, type Family } from '../rules/basic'
 import type { Call, Rule } from '../rules/call'
 import { cases } from '../rules/cases'
 import { UNKNOWN, isHidden, textsOf, type Arg } from '../value'
@@ -111,9 +111,9 @@ export const text: Family = {
   ...each(
     `head ghead tail gtail tac nl more od hexdump hexyl hd strings rev fold fmt expand unexpand paste
     join comm column colrm col pr tsort look cmp diff3 colordiff difft zcat gzcat bzcat xzcat zstdcat
-    lz4cat zless zmore zdiff glow mdcat gron jless csvlook csvcut csvstat csvgrep csvsort csvjson
-    in2csv nm objdump readelf otool size dwarfdump pdfinfo pdffonts identify mediainfo ffprobe afinfo
-    zipinfo diffstat htmlq pup tokei`,
+    lz4cat zless zmore zdiff jless csvlook csvcut csvstat csvgrep csvsort csvjson
+    in2csv nm objdump readelf otool size dwarfdump pdfinfo pdffonts identify afinfo
+    zipinfo diffstat pup tokei`,
     reader,
   ),
   ...each(
@@ -146,7 +146,13 @@ export const text: Family = {
     '': jq,
   }),
   sd: cases({ '-p|--preview': reader, '* * $': inert, '': changesOperands('edit', 2) }),
-  xmllint: all(valued('--xpath', reader), output('-o', '--output')),
+  'xmllint htmlq glow mdcat gron ffprobe mediainfo': all(
+    valued('--xpath', reader),
+    output('-o', '--output', '--Logfile', '--LogFile'),
+    (call) => {
+      if (call.operands.some(({ text }) => /^\w+:\/\//.test(text))) query(call)
+    },
+  ),
   'xsv qsv': cases({
     'headers|count|stats|table|select|search|slice|frequency|sort': all(
       reader,
