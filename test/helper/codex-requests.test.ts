@@ -63,7 +63,7 @@ test.each([`touch "it's" 'a b' a=b,c`, 'touch one\ntouch two > three'])(
 test('a saved rule has the scope that the card states', async () => {
   const request = await desk.raise({ run: 'mkdir first', input: { prefix_rule: ['mkdir'] } })
   await expectSameChoices(request)
-  expect(option(request, 'saveRule').scope).toMatch(/outlives this session.*every project/)
+  expect(option(request, 'saveRule').scope).toMatch(/lasting rule for every project/)
   await desk.phone.answer(request, 'saveRule')
   await desk.rest()
 
@@ -116,7 +116,7 @@ test('a patch shows the diff of each file, and is applied once allowed', async (
     { write: 'other.txt', content: 'text' },
   )
   expect(await desk.repo.read('new.txt')).toBe('again\n')
-  expect(other.body!.command).toBe(join(desk.repo.path, 'other.txt'))
+  expect(other.body!.command).toBe('other.txt')
   await desk.phone.answer(other, 'deny')
 })
 

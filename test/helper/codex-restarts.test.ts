@@ -71,6 +71,36 @@ test('what was denied and what was asked while the helper was down both come out
   expect([await repo.has('denied'), await repo.has('later')]).toEqual([false, true])
 })
 
+test('an outcome that the helper died too early to see is filled in', async () => {
+  const { computer, pane, phone, repo } = desk
+  const { id } = await desk.raise({ run: 'until [ -e go ]; do sleep 0.1; done' })
+  const killed = phone.waitForState(id, 'answered_keyboard').then(computer.helper.kill)
+  await pane.answer('yes')
+  await killed
+  await desk.startHelperAgain()
+  await expect
+    .poll(() => phone.call('approval.states', { ids: [id] }))
+    .toMatchObject([{ state: { status: 'answered_keyboard', outcome: 'allow' } }])
+  await repo.write({ go: '' })
+  await desk.rest()
+})
+
+test('a prompt that was given up while Codex was out of sight gets a new card', async () => {
+  const { computer, phone } = desk
+  const first = await desk.raise({ run: 'touch overlooked' })
+  await computer.helper.stop()
+  await computer.helper.start({ CODEX_HOME: computer.folders.temp })
+  await phone.reconnect()
+  await phone.waitForState(first.id, 'expired_session')
+  await computer.helper.stop()
+  await desk.startHelperAgain()
+
+  const second = await phone.waitForApproval({ state: { status: 'pending' } })
+  expect(second).toEqual({ ...first, id: expect.not.stringMatching(first.id) })
+  await phone.answer(second, 'deny')
+  await desk.rest()
+})
+
 test('a killed server cuts the tie, then ends its sessions, and the next one is joined', async () => {
   const { computer, phone, repo, sessionId: id } = desk
   const request = await desk.raise({ run: 'touch lost' })

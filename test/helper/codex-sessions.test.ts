@@ -10,10 +10,12 @@ const live = () => desk.phone.sessions().filter(({ state }) => state !== 'ended'
 const liveIds = () => live().map(({ id }) => id)
 const lines = async (id: string) => (await readPages(desk.phone, id)).flat().map(outline)
 
-/** Gives the session that the keys lead to, once it is the only live one. */
-async function switchBy(typing: () => Promise<void>) {
+/** Gives the session that a command leads to, once it is the only live one. */
+async function switchBy(command: string) {
   const known = desk.phone.sessions().map(({ id }) => id)
-  await typing()
+  await desk.pane.prompt(command)
+  await desk.pane.waitFor('Use current Git worktree')
+  await desk.pane.press('Enter')
   const session = await desk.phone.waitForSession(({ id }) => !known.includes(id))
   await expect.poll(liveIds).toEqual([session.id])
   return session
@@ -31,11 +33,11 @@ test('a session has its title, project and pane, and naming it makes no second o
 })
 
 test('/fork, /new and /resume each leave one live session in the pane', async () => {
-  await desk.pane.prompt('/fork')
-  await desk.pane.waitFor('Use current Git worktree')
-  const fork = await switchBy(() => desk.pane.press('Enter'))
+  const fork = await switchBy('/fork')
+  await desk.pane.waitFor('Fork created')
   expect(await lines(fork.id)).toEqual(CONVERSATION)
-  const fresh = await switchBy(() => desk.pane.prompt('/new'))
+  const fresh = await switchBy('/new')
+  await desk.pane.waitForGone('Fork created')
   expect(await lines(fresh.id)).toEqual([])
   expect(await lines(desk.sessionId)).toEqual(CONVERSATION)
 

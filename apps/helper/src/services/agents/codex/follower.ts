@@ -2,10 +2,8 @@ import { setTimeout as delay } from 'node:timers/promises'
 import { Refusal } from '@farnod/shared/schema'
 import type { AgentHost } from '../agent'
 import { Outbox } from './outbox'
-import { DIALOG_GONE } from './prompts/closings'
-import { readMemo } from './prompts/memo'
 import { Prompts } from './prompts/prompts'
-import { recoverClosing } from './prompts/recover'
+import { recoverPrompts } from './prompts/recover'
 import { UnseenDialogs } from './prompts/unseen-dialogs'
 import type { Connection } from './server/connection'
 import { attempt } from './server/errors'
@@ -63,6 +61,7 @@ export class Follower {
       lingers: (thread) => thread.leftRunning.size > 0 && roster.has(thread.sessionId),
       joined: (thread, turn, missedTurns) => {
         if (turn) this.turns.joined(thread, turn, missedTurns)
+        else if (!isBusy(thread)) thread.turn = null
         refresh(thread)
       },
     })
@@ -99,12 +98,8 @@ export class Follower {
 
   private async recover(sessionId: string): Promise<void> {
     const { connection, host, threads } = this
-    for (const { key, memo } of host.unsettled(sessionId).prompts) {
-      if (this.prompts.has(key) || this.unseen.has(key)) continue
-      const recovery = recoverClosing(readMemo(memo), connection, threads, host.now())
-      const closing = await recovery.catch(() => DIALOG_GONE)
-      if (connection.isOpen) host.promptClosed(key, closing)
-    }
+    const isFollowed = (key: string) => this.prompts.has(key) || this.unseen.has(key)
+    await recoverPrompts(sessionId, isFollowed, { connection, host, threads })
     if (!connection.isOpen) return
     const top = threads.get(sessionId)
     if (top) await this.outbox.recover(top)
@@ -137,6 +132,10 @@ export class Follower {
         return this.setStatus(thread, params.status)
       case 'thread/closed':
         return this.setStatus(thread, 'unloaded')
+      case 'thread/goal/cleared':
+      case 'thread/goal/updated':
+        if (!this.subscriptions.takeEcho(thread)) this.presence.attended(thread, this.host.now())
+        return
       case 'thread/name/updated':
         thread.name = params.threadName || null
         return
@@ -181,7 +180,7 @@ export class Follower {
     if (wasUnloaded && isTop(thread)) void this.presence.locate(thread, thread.updatedAt)
     if (wasBusy || !isBusy(thread)) return
     this.subscriptions.turnBegan(thread)
-    if (!this.roster.has(thread.sessionId)) this.presence.turnBegan(thread, thread.updatedAt)
+    if (!this.roster.has(thread.sessionId)) this.presence.attended(thread, thread.updatedAt)
   }
 
   private describe(top: Thread) {

@@ -22,20 +22,20 @@ type Decision = z.infer<typeof decisionSchema>
 
 type Subject = { actions: Action[]; host: string | null; widensSandbox: boolean }
 
-const SAVED_RULE = 'Saves a rule that outlives this session and covers every project:'
+const SAVED_RULE = 'A lasting rule for every project:'
 
 function sessionWording({ host, widensSandbox }: Subject): { label: string; scope: string } {
   if (host) {
     return {
       label: 'Yes, and allow this host for this conversation',
-      scope: `Any command may reach ${host} without asking, until this session ends.`,
+      scope: `Any command may reach ${host} until the session ends.`,
     }
   }
   return {
     label: widensSandbox
       ? 'Yes, and allow these permissions for this session'
       : "Yes, and don't ask again for this command in this session",
-    scope: 'This exact command runs with the same access without asking, until this session ends.',
+    scope: 'This exact command may run with the same access until the session ends.',
   }
 }
 
@@ -44,7 +44,7 @@ function prefixRule(words: string[], result: unknown): Choice[] {
   // Codex's own dialog leaves such a rule out.
   if (/[\n\r]/.test(prefix)) return []
   const label = `Yes, and don't ask again for commands that start with \`${prefix}\``
-  const scope = `${SAVED_RULE} any command that starts this way, whatever arguments follow, runs outside the sandbox without asking.`
+  const scope = `${SAVED_RULE} with any further arguments, it runs outside the sandbox.`
   const grants: Grant[] = [{ kind: 'prefix', prefix }]
   return [choice({ id: 'saveRule', label, effect: 'allow', scope, grants }, result)]
 }
@@ -52,11 +52,11 @@ function prefixRule(words: string[], result: unknown): Choice[] {
 function hostRule(host: string, effect: Choice['effect'], result: unknown): Choice {
   if (effect === 'deny') {
     const label = 'No, and block this host in the future'
-    const scope = `${SAVED_RULE} ${host} is blocked without asking.`
+    const scope = `${SAVED_RULE} ${host} is blocked.`
     return choice({ id: 'blockHost', label, effect, scope }, result)
   }
   const label = 'Yes, and allow this host in the future'
-  const scope = `${SAVED_RULE} any command may reach ${host} without asking.`
+  const scope = `${SAVED_RULE} any command may reach ${host}.`
   const grants: Grant[] = [{ kind: 'repeat', action: { kind: 'network', host } }]
   return choice({ id: 'allowHost', label, effect, scope, grants }, result)
 }

@@ -12,6 +12,8 @@ export const fileChangeRequestSchema = z.object({
   grantRoot: z.nullish(z.string()),
 })
 
+type Naming = (path: string) => string
+
 const CHANGES = { add: 'create', update: 'modify', delete: 'delete' } as const
 
 function toAction({ path, kind }: FileChange): Action {
@@ -20,12 +22,11 @@ function toAction({ path, kind }: FileChange): Action {
     : { kind: 'edit', path, change: CHANGES[kind.type] }
 }
 
-function toLine({ path, kind }: FileChange): string {
-  return kind.move_path ? `${path} → ${kind.move_path}` : path
+function toLine({ path, kind }: FileChange, name: Naming): string {
+  return kind.move_path ? `${name(path)} → ${name(kind.move_path)}` : name(path)
 }
 
-function toDiff({ path, kind, diff }: FileChange, cwd: string): DiffFile {
-  const name = (whole: string) => (whole.startsWith(`${cwd}/`) ? relative(cwd, whole) : whole)
+function toDiff({ path, kind, diff }: FileChange, name: Naming): DiffFile {
   if (kind.type === 'add') return diffTexts(name(path), null, diff)
   if (kind.type === 'delete') return diffTexts(name(path), diff, null)
   if (!kind.move_path) return diffFromPatch(name(path), diff)
@@ -42,11 +43,12 @@ export function fileChangeCard(
 ): Card | null {
   const item = running.findLast(({ id }) => id === itemId)
   if (item?.type !== 'fileChange') return null
+  const name: Naming = (path) => (path.startsWith(`${cwd}/`) ? relative(cwd, path) : path)
   const actions = item.changes.map(toAction)
   if (grantRoot) actions.push({ kind: 'access', path: grantRoot, mode: 'write' })
   const forSession = {
     label: "Yes, and don't ask again for these files",
-    scope: 'Codex may change these paths again in any way without asking, until this session ends.',
+    scope: 'Codex may change these paths in any way until the session ends.',
     grants: actions.map((action): Grant => ({ kind: 'repeat', action })),
   }
   const offers = [
@@ -57,12 +59,12 @@ export function fileChangeCard(
   return {
     kind: 'edit',
     title: item.changes.length === 1 ? 'Make this edit?' : 'Make these edits?',
-    command: item.changes.map(toLine).join('\n'),
+    command: item.changes.map((change) => toLine(change, name)).join('\n'),
     cwd,
     actions,
     agentReason: reason,
     details: detail('Also allowed to', grantRoot && `Write to ${grantRoot} for this session`),
-    files: item.changes.map((change) => toDiff(change, cwd)),
+    files: item.changes.map((change) => toDiff(change, name)),
     choices: offers.map((offer) => choice(offer, { decision: offer.id })),
     denyEffect: `No file changes. ${ENDS_TURN}`,
     witness: itemId,

@@ -34,12 +34,12 @@ function allowChoices({ _meta: meta }: Request, covered: string, grant: Grant): 
     {
       id: 'session',
       label: 'Allow for this session',
-      scope: `Allows ${covered} without asking, until this session ends.`,
+      scope: `Allows ${covered} until the session ends.`,
     },
     {
       id: 'always',
       label: 'Always allow',
-      scope: `Saves a setting that outlives this session, and allows ${covered} without asking wherever this server is used.`,
+      scope: `Allows ${covered} from now on, wherever this server is used.`,
     },
   ].filter(({ id }) => [meta?.persist].flat().includes(id))
   return [
@@ -64,7 +64,7 @@ function toolCard(request: Request, { cwd, running }: Context): Card | null {
   const call = calls.length === 1 ? calls[0] : undefined
   const tool = meta?.tool_name ?? call?.tool
   if (!tool) return null
-  const covered = `every call of ${tool}, with any arguments,`
+  const covered = `${tool} with any arguments`
   return {
     kind: 'tool',
     title: 'Use this tool?',

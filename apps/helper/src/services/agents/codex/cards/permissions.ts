@@ -13,20 +13,19 @@ const OFFERS = [
   {
     id: 'turn',
     label: 'Yes, grant these permissions for this turn',
-    scope: 'Every command has this access without asking, until this turn ends.',
+    scope: 'Every command has this access until the turn ends.',
     terms: { scope: 'turn' },
   },
   {
     id: 'reviewedTurn',
     label: 'Yes, grant for this turn with strict auto review',
-    scope:
-      "Every command has this access until this turn ends, and Codex's automatic reviewer judges each one in your place.",
+    scope: "Until the turn ends, with Codex's reviewer judging each command in your place.",
     terms: { scope: 'turn', strictAutoReview: true },
   },
   {
     id: 'session',
     label: 'Yes, grant these permissions for this session',
-    scope: 'Every command has this access without asking, until this session ends.',
+    scope: 'Every command has this access until the session ends.',
     terms: { scope: 'session' },
   },
 ]

@@ -1,10 +1,7 @@
 import { Refusal, type Answer, type Effect } from '@farnod/shared/schema'
-import { digest } from '../../../../digest'
 import type { AgentHost, Closing } from '../../agent'
-import { detail, type Choice } from '../cards/card'
-import { cardFor } from '../cards/card-for'
 import type { Connection } from '../server/connection'
-import { askerName, isBusy, type Thread } from '../threads/thread'
+import { isBusy, type Thread } from '../threads/thread'
 import type { RequestId, ServerRequest } from '../wire/events'
 import type { Item } from '../wire/item'
 import type { Turn } from '../wire/thread'
@@ -18,24 +15,18 @@ import {
   WITHDRAWN,
 } from './closings'
 import { Doubts } from './doubts'
-import { hasLapsed, type Memo } from './memo'
+import { hasLapsed } from './memo'
+import { showRequest, type Shown } from './show-request'
 
 /** A request, from its arrival until its outcome is known. */
-type Asked = {
-  key: string
+type Asked = Shown & {
   requestId: RequestId
   thread: Thread
-  memo: Memo
-  choices: Choice[]
-  closesEarly: boolean | undefined
   state: 'open' | 'resolved'
   sent: Effect | null
   /** Why it would close now if nobody answered it. */
   doom: Closing | null
 }
-
-// A little under the TUI's two minutes, since its clock and ours start apart.
-const QUESTION_LAPSE_MS = 118_000
 
 /**
  * Carries requests to the host and answers back. `serverRequest/resolved` follows an answer and a
@@ -46,8 +37,8 @@ export class Prompts {
   private readonly doubts = new Doubts((key, closing) => this.host.promptClosed(key, closing))
 
   constructor(
-    private readonly connection: Pick<Connection, 'serverId' | 'reply' | 'emit'>,
-    private readonly host: Pick<AgentHost, 'now' | 'promptOpened' | 'promptClosed'>,
+    private readonly connection: Connection,
+    private readonly host: AgentHost,
   ) {}
 
   has(key: string): boolean {
@@ -63,31 +54,18 @@ export class Prompts {
   }
 
   opened(thread: Thread, request: ServerRequest): void {
-    const { serverId } = this.connection
-    const { id: requestId, params } = request
-    const turnId = params.turnId ?? null
-    const key = digest(serverId, thread.id, turnId ?? '', JSON.stringify(requestId))
-    if (this.asked.has(key)) return
-
-    const running = thread.unrecorded.running.map(({ item }) => item)
-    const card = cardFor(request, { cwd: thread.cwd, running })
-    const { choices, witness, closesEarly, details = [], ...shown } = card
-    if (choices.length === 0) this.connection.emit('unknown', request.name)
-    const openedAt = params.startedAtMs ?? thread.updatedAt
-    const lapsesAt = params.isBlocking === false ? openedAt + QUESTION_LAPSE_MS : null
-    const threadId = thread.id
-    const memo: Memo = { version: 1, serverId, threadId, turnId, witness, openedAt, lapsesAt }
-    this.host.promptOpened({
+    const requestId = request.id
+    if (this.of(thread).some((asked) => asked.requestId === requestId)) return
+    const shown = showRequest(request, thread, this.connection.serverId, this.host)
+    if (shown.card.choices.length === 0) this.connection.emit('unknown', request.name)
+    this.asked.set(shown.key, {
       ...shown,
-      key,
-      sessionId: thread.sessionId,
-      details: [...detail('Asked by', askerName(thread)), ...details],
-      options: choices.map(({ result, ...option }) => option),
-      openedAt,
-      memo: JSON.stringify(memo),
+      requestId,
+      thread,
+      state: 'open',
+      sent: null,
+      doom: null,
     })
-    const fresh = { state: 'open', sent: null, doom: null } as const
-    this.asked.set(key, { key, requestId, thread, memo, choices, closesEarly, ...fresh })
   }
 
   answer(key: string, { optionId, replies = {} }: Answer): void {
@@ -95,7 +73,7 @@ export class Prompts {
     if (asked?.state !== 'open' || asked.sent) {
       throw new Refusal('closed', 'Codex is no longer waiting for this answer.')
     }
-    const choice = asked.choices.find(({ id }) => id === optionId)
+    const choice = asked.card.choices.find(({ id }) => id === optionId)
     if (!choice) throw new Refusal('not_offered', 'Codex did not offer that choice.')
     this.connection.reply(asked.requestId, choice.result(replies))
     asked.sent = choice.effect
@@ -123,7 +101,7 @@ export class Prompts {
     asked.state = 'resolved'
     if (!memo.witness) this.asked.delete(key)
     if (!sent && unanswered) this.host.promptClosed(key, unanswered)
-    else if (!sent && asked.closesEarly) this.doubts.raise(thread, key)
+    else if (!sent && asked.card.closesEarly) this.doubts.raise(thread, key)
     else this.host.promptClosed(key, answered(null))
   }
 

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto'
 import { setTimeout as delay } from 'node:timers/promises'
 import type { AgentHost } from '../../agent'
-import { detail, keyboardCard } from '../cards/card'
+import { keyboardCard } from '../cards/card'
 import type { Connection } from '../server/connection'
 import { attempt } from '../server/errors'
 import type { Subscriptions } from '../threads/subscriptions'
-import { askerName, type Thread } from '../threads/thread'
+import type { Thread } from '../threads/thread'
 import { DIALOG_GONE } from './closings'
 import type { Prompts } from './prompts'
+import { toPrompt } from './show-request'
 
 const REQUEST_WAIT_MS = 700
 
@@ -43,8 +44,7 @@ export class UnseenDialogs {
     if (this.waits.get(thread) === wait) await this.subscriptions.awaitReplay(thread)
     if (this.waits.get(thread) !== wait || !this.connection.isOpen) return
 
-    const { choices, witness, ...card } = keyboardCard('dialog', '', thread.cwd)
-    const details = detail('Asked by', askerName(thread))
-    this.host.promptOpened({ ...card, ...wait, sessionId: thread.sessionId, details, options: [] })
+    const card = keyboardCard('dialog', '', thread.cwd)
+    this.host.promptOpened({ ...toPrompt(card, thread), ...wait })
   }
 }

@@ -36,12 +36,12 @@ export class Presence {
     affected.forEach(this.onChange)
   }
 
-  /** A turn that begins in a thread that seemed left shows that someone has it open after all. */
-  turnBegan(thread: Thread, at: number): void {
+  /** A resume or a new turn in a thread that seemed left shows that someone has it open. */
+  attended(thread: Thread, at: number): void {
     const tui = this.seats.get(thread)?.tui
     if (!tui || this.of(thread).state !== 'left') return
     this.seats.set(thread, { tui: tui.exited ? null : tui, takenAt: at })
-    this.seatedAt(tui).forEach(this.onChange)
+    new Set([thread, ...this.seatedAt(tui)]).forEach(this.onChange)
   }
 
   /** So does a thread that stays loaded: Codex keeps naming the first TUI when a second joins. */

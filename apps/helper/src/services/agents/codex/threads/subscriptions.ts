@@ -10,7 +10,7 @@ type Listener = {
   joined(thread: Thread, turn: Turn | undefined, missedTurns: number): void
 }
 
-type Subscription = { active: boolean; missedTurns: number; work: Promise<void> }
+type Subscription = { active: boolean; missedTurns: number; echoes: number; work: Promise<void> }
 
 /** Follows a thread only while it works: a subscriber keeps it loaded, and tied to its old TUI. */
 export class Subscriptions {
@@ -39,12 +39,27 @@ export class Subscriptions {
   /** The server replays open requests after its reply to a resume, and before that to the next. */
   async awaitReplay(thread: Thread): Promise<void> {
     await this.update(thread)
-    if (thread.status !== 'waiting' || !this.of(thread).active) return
-    await this.connection.call('thread/resume', { threadId: thread.id, excludeTurns: true })
+    if (!isBusy(thread) || !this.of(thread).active) return
+    await this.resume(thread, null)
+  }
+
+  /** Whether a resume that the server has just announced was the helper's own. */
+  takeEcho(thread: Thread): boolean {
+    const subscription = this.of(thread)
+    if (subscription.echoes === 0) return false
+    subscription.echoes--
+    return true
+  }
+
+  private async resume(thread: Thread, initialTurnsPage: object | null): Promise<Turn | undefined> {
+    const query = { threadId: thread.id, excludeTurns: true, initialTurnsPage }
+    const result = await this.connection.call('thread/resume', query)
+    this.of(thread).echoes++
+    return result.initialTurnsPage?.data[0]
   }
 
   private of(thread: Thread): Subscription {
-    const fresh = { active: false, missedTurns: 0, work: Promise.resolve() }
+    const fresh = { active: false, missedTurns: 0, echoes: 0, work: Promise.resolve() }
     const subscription = this.byThread.get(thread) ?? fresh
     this.byThread.set(thread, subscription)
     return subscription
@@ -63,10 +78,9 @@ export class Subscriptions {
     }
 
     const page = record.ephemeral ? null : { limit: 1, itemsView: 'full' }
-    const query = { threadId, excludeTurns: true, initialTurnsPage: page }
-    const { initialTurnsPage } = await patiently(() => this.connection.call('thread/resume', query))
+    const latestTurn = await patiently(() => this.resume(thread, page))
     const { missedTurns } = subscription
     Object.assign(subscription, { active: true, missedTurns: 0 })
-    this.listener.joined(thread, initialTurnsPage?.data[0], missedTurns)
+    this.listener.joined(thread, latestTurn, missedTurns)
   }
 }

@@ -24,6 +24,11 @@ const STATUSES = {
 /** An item's own id comes from the model, and may repeat in another turn. */
 export const entryId = (turnId: string, itemId: string) => `${turnId}/${itemId}`
 
+export function splitEntryId(id: string): { turnId: string; itemId: string } {
+  const [turnId = '', ...rest] = id.split('/')
+  return { turnId, itemId: rest.join('/') }
+}
+
 export const turnEndId = (turnId: string) => entryId(turnId, '')
 
 /** Only a turn that was cut short leaves a mark. */

@@ -2,8 +2,8 @@ import * as z from 'zod/mini'
 import type { Connection } from '../server/connection'
 import { ServerError } from '../server/errors'
 import type { HistoryEntry } from '../wire/calls'
-import type { Turn } from '../wire/thread'
-import { entryId, turnEndEntry, type Entry } from './entry'
+import { timeInId, type Turn } from '../wire/thread'
+import { entryId, splitEntryId, turnEndEntry, type Entry } from './entry'
 
 const PAGE_SIZE = 50
 // Codex counts each turn's start and end, and items that no timeline shows.
@@ -40,12 +40,14 @@ function toPage(records: HistoryEntry[], earlier: Position | null): Page {
 
 function timeOf(record: HistoryEntry): number | null | undefined {
   if (record.type === 'item') return record.item?.completedAtMs
-  return record.type === 'turnStarted' ? record.startedAt : record.completedAt
+  const start = timeInId(record.turnId)
+  if (record.type === 'turnStarted') return start ?? record.startedAt
+  return start && record.durationMs ? start + record.durationMs : record.completedAt
 }
 
 function toRecords({ id: turnId, items, startedAt, ...end }: Turn): HistoryEntry[] {
   return [
-    { type: 'turnStarted', startedAt },
+    { type: 'turnStarted', turnId, startedAt },
     ...items.map((item) => ({ type: 'item', turnId, item }) as const),
     { type: 'turnCompleted', turnId, ...end },
   ]
@@ -113,9 +115,9 @@ export async function readRecordedItem(
   threadId: string,
   id: string,
 ): Promise<Entry['item'] | null | undefined> {
-  const [turnId, ...itemId] = id.split('/')
+  const { turnId, itemId } = splitEntryId(id)
   try {
-    const query = { threadId, turnId, itemIds: [itemId.join('/')], deferImages: true }
+    const query = { threadId, turnId, itemIds: [itemId], deferImages: true }
     return (await connection.call('thread/items/read', query)).data[0]?.item
   } catch (error) {
     // Older versions and their threads can't be asked for one item.

@@ -4,7 +4,7 @@ import { textPiece } from '../../../conversation/text-piece'
 import type { Agent } from '../../agent'
 import type { Connection } from '../server/connection'
 import type { Threads } from '../threads/threads'
-import { toAgentItems, wholeText } from './entry'
+import { splitEntryId, toAgentItems, turnEndId, wholeText, type Entry } from './entry'
 import { positionSchema, readHistory, readRecordedItem } from './history'
 
 const cursorSchema = z.object({ position: positionSchema, until: z.number() })
@@ -15,6 +15,19 @@ function parseCursor(cursor: string): z.infer<typeof cursorSchema> {
   } catch {
     throw new Refusal('bad_request', 'That page does not exist.')
   }
+}
+
+/** What a turn's end cut off goes before that end, whose recorded time is only rough. */
+function merge(recorded: Entry[], unrecorded: Entry[]): Entry[] {
+  const merged = [...recorded]
+  for (const entry of unrecorded) {
+    if (recorded.some(({ id }) => id === entry.id)) continue
+    const endId = turnEndId(splitEntryId(entry.id).turnId)
+    const end = merged.find(({ id }) => id === endId)
+    if (!end) merged.push(entry)
+    else merged.splice(merged.indexOf(end), 1, entry, { ...end, at: Math.max(end.at, entry.at) })
+  }
+  return merged
 }
 
 /** Reads a conversation from Codex's history, together with what only the helper saw. */
@@ -32,11 +45,9 @@ export class Reader {
     const running = position ? [] : (unrecorded?.running ?? [])
     const { entries, since, earlier } = await readHistory(this.connection, threadId, position)
 
-    const recorded = new Set(entries.map(({ id }) => id))
     const cutOff = unrecorded?.cutOff.filter(({ at }) => at >= since && at < until) ?? []
-    const missing = [...new Set([...cutOff, ...running])].filter(({ id }) => !recorded.has(id))
     const latest = Math.min(until, this.now())
-    const page = [...entries, ...missing]
+    const page = merge(entries, [...new Set([...cutOff, ...running])])
       // Older versions time only a turn's ends, which a page within one long turn lacks.
       .map((entry) => ({ ...entry, at: Math.min(Math.max(entry.at || latest, since), until) }))
       .sort((a, b) => a.at - b.at)

@@ -5,7 +5,7 @@ import { secondsSchema, threadSchema, turnEndShape, turnSchema } from './thread'
 const turnId = z.string()
 
 const historyEntrySchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('turnStarted'), startedAt: z.nullish(secondsSchema) }),
+  z.object({ type: z.literal('turnStarted'), turnId, startedAt: z.nullish(secondsSchema) }),
   z.object({ type: z.literal('item'), turnId, item: itemSchema }),
   z.object({ type: z.literal('turnCompleted'), turnId, ...turnEndShape }),
 ])

@@ -35,6 +35,9 @@ const notificationSchema = z.discriminatedUnion('method', [
   about('thread/status/changed', { status: statusSchema }),
   about('thread/name/updated', { threadName: z.nullish(z.string()) }),
   about('thread/settings/updated', { threadSettings: z.object({ cwd: z.string() }) }),
+  // Every client gets one of these two when any client resumes the thread.
+  about('thread/goal/cleared', {}),
+  about('thread/goal/updated', { turnId: z.optional(z.null()) }),
   about('thread/closed', {}),
   about('thread/reverted', {}),
   about('turn/started', { turn: turnSchema }),

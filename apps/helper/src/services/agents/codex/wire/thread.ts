@@ -40,6 +40,7 @@ export const turnEndShape = {
   status: z.catch(z.enum(['inProgress', 'completed', 'interrupted', 'failed']), 'completed'),
   error: z.nullish(z.object({ message: z.string() })),
   completedAt: z.nullish(secondsSchema),
+  durationMs: z.nullish(z.number()),
 }
 
 export const turnSchema = z.object({
