@@ -111,4 +111,11 @@ test('keys need the check while a destructive request is open', async ({ page, c
   await press('Enter')
   await expect(screen.getByText('All clean.')).toBeVisible()
   expect(repo.has('dist')).toBe(false)
+
+  await test.step('leaving the screen ends control, and lets the pane go', async () => {
+    await page.getByRole('tab', { name: 'Diff' }).click()
+    await expect.poll(() => computer.tmux('list-clients')).toBe('')
+    await page.getByRole('tab', { name: 'Terminal' }).click()
+    await expect(page.getByText('Read-only')).toBeVisible()
+  })
 })

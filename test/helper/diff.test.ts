@@ -182,6 +182,16 @@ describe('what a diff holds', () => {
     }
   })
 
+  test('a staged change that the file has since undone', async () => {
+    await startWith({ a: 'safe\n' })
+    await repo.write({ a: 'hidden\n' })
+    await repo.git('add', 'a')
+    await repo.write({ a: 'safe\n' })
+    expect((await getDiff()).files).toMatchObject([
+      { path: 'a', note: expect.stringContaining('index') },
+    ])
+  })
+
   test('a merge conflict', async () => {
     await startWith({ a: 'base\n' })
     await repo.git('checkout', '--quiet', '-b', 'other')

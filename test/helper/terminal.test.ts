@@ -1,3 +1,4 @@
+import { STALE_AFTER_MS } from '@farnod/shared/link'
 import { MARKS } from '@farnod/shared/schema'
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 import { placeRuns } from '../../apps/mobile/src/components/terminal/place-runs'
@@ -137,6 +138,21 @@ describe('control', () => {
     expect(await pane.screen()).not.toMatch(/early|late/)
   })
 
+  test('lasts on a still screen, and lapses for a phone that has gone quiet', async () => {
+    const quietPhone = await pairPhone(computer)
+    const quiet = await watchTerminal(quietPhone, sessionId)
+    quiet.stop()
+    await terminal.takeOver()
+    await quiet.takeOver()
+    const staleAt = Date.now() + STALE_AFTER_MS
+    await quietPhone.waitForEvent('heartbeat', ({ at }) => at > staleAt)
+
+    await expect(quiet.send({ text: 'late' })).rejects.toMatchObject({ code: 'read_only' })
+    await terminal.send({ text: 'here' })
+    await terminal.waitFor(/^ready \$ here/)
+    quietPhone.close()
+  })
+
   test('sends text as it is, in order, and keys as the program wants them', async () => {
     const received = await recordInput(String.raw`\e[?1h`)
     await computer.tmux('copy-mode', '-t', pane.id)
@@ -185,6 +201,12 @@ describe('control', () => {
 
     await pane.close()
     await phone.waitForEvent('terminal.closed', { sessionId })
+    await expect(phone.call('terminal.attach', { sessionId })).rejects.toThrow('pane has closed')
+
+    // The next server gives the same id to a pane that is not this session's.
+    await computer.tmux('kill-server')
+    await expect.poll(async () => (await computer.run('tmux', ['ls'])).stderr).toMatch('no server')
+    expect((await computer.openShell()).id).toBe(pane.id)
     await expect(phone.call('terminal.attach', { sessionId })).rejects.toThrow('pane has closed')
   })
 })

@@ -23,7 +23,9 @@ export async function watchTerminal(phone: Phone, sessionId: string) {
   const stop = phone.on('terminal.data', (frame) => {
     if (!screen && frame.frame !== 1) return
     screen = applyFrame(screen, frame)
-    phone.call('terminal.ack', { sessionId, frame: frame.frame }).catch(() => {})
+    setImmediate(() =>
+      phone.call('terminal.ack', { sessionId, frame: frame.frame }).catch(() => {}),
+    )
   })
   const text = () => screen?.rows.map(rowText).join('\n') ?? ''
   const send = (input: TerminalInput, checked: string[] = []) =>

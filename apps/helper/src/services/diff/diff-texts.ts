@@ -6,7 +6,7 @@ import { markWords } from './word-spans'
 // A line diff costs up to its edits times its lines. A limit of work, unlike one of time, gives
 // the same request the same card on every run.
 const MAX_EDITS = 1000
-const MAX_COMPARISONS = 10_000_000
+const MAX_COMPARISONS = 4_000_000
 
 function toFile(path: string, change: DiffFile['change'], patchLines: string[]): DiffFile {
   const builder = new HunkBuilder(FILE_START)

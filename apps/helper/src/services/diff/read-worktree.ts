@@ -1,10 +1,10 @@
-import { copyFile, mkdtemp, rm, stat, utimes } from 'node:fs/promises'
+import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
-import { join, resolve } from 'node:path'
-import type { Diff, DiffScope } from '@farnod/shared/schema'
-import { errorCode } from '../../problem'
-import { findBase } from './base'
+import { join } from 'node:path'
+import type { DiffScope } from '@farnod/shared/schema'
+import { type Basis, findBasis } from './base'
 import { disarmingSettings, type Git, gitIn, type GitOutput } from './git'
+import { prepareScratch } from './scratch'
 
 export const MAX_FILE_BYTES = 16_000_000
 const MAX_UNTRACKED_FILES = 2000
@@ -26,24 +26,12 @@ const DIFF_OPTIONS = [
   '--ignore-submodules=dirty',
 ]
 
-export type WorktreeReading = Pick<Diff, 'base' | 'headMoved'> & {
+export type WorktreeReading = Basis & {
   patch: GitOutput
+  stagedPaths: string[]
   /** Untracked folders that are repositories of their own. */
   nestedRepositories: string[]
   untrackedLeftOut: number
-}
-
-async function locate(git: Git, worktree: string) {
-  const { bytes } = await git(
-    ['rev-parse', '--git-path', 'index', '--git-path', 'objects', '--verify', '--quiet', 'HEAD'],
-    { mayFail: true },
-  )
-  const [index = '', objects = '', head] = bytes.toString().split('\n')
-  return {
-    index: resolve(worktree, index),
-    objects: resolve(worktree, objects),
-    head: head || null,
-  }
 }
 
 async function listUntracked(git: Git) {
@@ -60,17 +48,6 @@ async function listUntracked(git: Git) {
   return { files: byDepth.flat(), folders }
 }
 
-/** Git trusts an entry only if it is older than the index, so the copy must not look newer. */
-async function copyIndex(index: string, copy: string): Promise<void> {
-  try {
-    const seconds = Math.floor((await stat(index)).mtimeMs / 1000)
-    await copyFile(index, copy)
-    await utimes(copy, seconds, seconds)
-  } catch (error) {
-    if (errorCode(error) !== 'ENOENT') throw error
-  }
-}
-
 async function emptyTree(git: Git): Promise<string> {
   return (await git(['hash-object', '-t', 'tree', '--stdin'])).bytes.toString().trim()
 }
@@ -81,23 +58,17 @@ export async function readWorktree(
   scope: DiffScope,
   startedAt: number,
 ): Promise<WorktreeReading> {
-  const probe = gitIn(worktree)
-  const [untracked, base, disarming, { index, objects, head }] = await Promise.all([
-    listUntracked(probe),
-    findBase(probe, scope, startedAt),
-    disarmingSettings(probe),
-    locate(probe, worktree),
-  ])
-  const git = gitIn(worktree, [...DIFF_SETTINGS, ...disarming])
   const scratch = await mkdtemp(join(tmpdir(), 'farnod-diff-'))
+  const preparing = prepareScratch(worktree, scratch)
   try {
-    const env = {
-      GIT_INDEX_FILE: join(scratch, 'index'),
-      GIT_OBJECT_DIRECTORY: scratch,
-      // Quoted, since a colon would split the path.
-      GIT_ALTERNATE_OBJECT_DIRECTORIES: JSON.stringify(objects),
-    }
-    await copyIndex(index, env.GIT_INDEX_FILE)
+    const probe = gitIn(worktree)
+    const [env, untracked, basis, disarming] = await Promise.all([
+      preparing,
+      listUntracked(probe),
+      findBasis(probe, scope, startedAt),
+      disarmingSettings(probe),
+    ])
+    const git = gitIn(worktree, [...DIFF_SETTINGS, ...disarming])
     const added = untracked.files.slice(0, MAX_UNTRACKED_FILES)
     if (added.length > 0) {
       await git(['add', '--intent-to-add', '--pathspec-from-file=-', '--pathspec-file-nul'], {
@@ -105,15 +76,19 @@ export async function readWorktree(
         input: Buffer.from(added.join('\0'), 'latin1'),
       })
     }
-    const tree = base?.commit ?? (await emptyTree(git))
+    const tree = basis.base?.commit ?? (await emptyTree(git))
+    const [patch, staged] = await Promise.all([
+      git(['diff', ...DIFF_OPTIONS, tree, '--'], { env }),
+      git(['diff-index', '--cached', '--name-only', '-z', tree, '--']),
+    ])
     return {
-      base,
-      headMoved: head !== (base?.commit ?? null),
-      patch: await git(['diff', ...DIFF_OPTIONS, tree, '--'], { env }),
+      ...basis,
+      patch,
+      stagedPaths: staged.bytes.toString().split('\0').slice(0, -1),
       nestedRepositories: untracked.folders,
       untrackedLeftOut: untracked.files.length - added.length,
     }
   } finally {
-    await rm(scratch, { recursive: true, force: true })
+    await preparing.finally(() => rm(scratch, { recursive: true, force: true }))
   }
 }

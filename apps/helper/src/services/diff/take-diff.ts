@@ -3,8 +3,8 @@ import { type Diff, type DiffScope, type PagedFile, Refusal } from '@farnod/shar
 import { countOf } from '@farnod/shared/text'
 import { describeFile } from './describe-file'
 import { HunkPages } from './hunk-pages'
-import { readWorktree } from './read-worktree'
-import { splitPatch } from './split-patch'
+import { readWorktree, type WorktreeReading } from './read-worktree'
+import { type PatchFile, splitPatch } from './split-patch'
 
 const MAX_LISTED_FILES = 5000
 
@@ -17,9 +17,16 @@ type DiffRequest = Pick<Diff, 'sessionId' | 'at'> & {
 /** Pages are served from this reading alone, so no path that a phone names ever reaches git. */
 export type DiffSnapshot = { diff: Diff; pagesByPath: Map<string, HunkPages> }
 
-function nestedRepository(path: string): PagedFile {
-  const note = 'A git repository of its own. Its files are not shown.'
-  return { path, change: 'added', added: 0, removed: 0, note, hunks: [], next: null }
+/** What a comparison of the files can't show, though a commit might take it in. */
+function listUnseen(reading: WorktreeReading, changed: PatchFile[]): PagedFile[] {
+  const shown = new Set(changed.flatMap(({ oldPath, path }) => [oldPath, path]))
+  const list = (paths: string[], change: PagedFile['change'], note: string) =>
+    paths.map((path) => ({ path, change, note, added: 0, removed: 0, hunks: [], next: null }))
+  const onlyStaged = reading.stagedPaths.filter((path) => !shown.has(path))
+  return [
+    ...list(onlyStaged, 'modified', "Git's index holds a change that the file no longer has."),
+    ...list(reading.nestedRepositories, 'added', 'A git repository of its own, not shown here.'),
+  ]
 }
 
 async function read({ worktree, scope, startedAt, ...facts }: DiffRequest): Promise<DiffSnapshot> {
@@ -39,7 +46,7 @@ async function read({ worktree, scope, startedAt, ...facts }: DiffRequest): Prom
     id: randomUUID(),
     base: reading.base,
     headMoved: reading.headMoved,
-    files: [...files, ...reading.nestedRepositories.map(nestedRepository)],
+    files: [...files, ...listUnseen(reading, changed)],
     note: leftOut > 0 ? `The list is too long, and leaves out ${countOf(leftOut, 'file')}.` : null,
   }
   return { diff, pagesByPath }

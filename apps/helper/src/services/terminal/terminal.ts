@@ -13,7 +13,7 @@ import { sendInput } from './send-input'
 /** A screen can change with no output, as when tmux itself clears it. */
 const REREAD_MS = 1000
 
-/** The agents take text that comes at once for a paste, and an Enter this soon for a part of it. */
+/** Codex takes text that comes at once for a paste, and an Enter this soon for a part of it. */
 const BURST_MS = 200
 
 type Viewer = { onFrame(frame: TerminalFrame): void; onEnd(): void }
