@@ -52,7 +52,7 @@ export function CommandText({ body: { command, reasons }, tier }: Props) {
         )}
       </View>
       <Text variant="smallStrong">
-        {command.length.toLocaleString('en-US')} characters. Scroll inside the box to read them all.
+        {command.length.toLocaleString('en-US')} characters. Scroll to read them all.
       </Text>
     </View>
   )

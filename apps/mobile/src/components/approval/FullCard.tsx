@@ -1,7 +1,9 @@
+import { isClosed } from '@farnod/shared/schema'
 import { space } from '@farnod/shared/theme'
+import { useNavigation } from '@react-navigation/native'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import type { Request } from '../../services/request'
-import { column, Footer, Text } from '../ui'
+import { Button, column, Footer, Text } from '../ui'
 import { AnswerControls } from './AnswerControls'
 import { Fact } from './Fact'
 import { noteLayoutShift } from './layout-shifts'
@@ -14,6 +16,7 @@ type Props = { machineId: string; request: Request }
 
 export function FullCard(card: Props) {
   const { body, absence, form, options, denyEffect } = useCard(card.machineId, card.request)
+  const navigation = useNavigation()
   const { height } = useWindowDimensions()
   return (
     <>
@@ -47,6 +50,9 @@ export function FullCard(card: Props) {
         >
           <RequestStatus {...card} />
           {options && <AnswerControls {...card} options={options} form={form} />}
+          {isClosed(card.request.state) && (
+            <Button label="Done" onPress={() => navigation.goBack()} />
+          )}
         </ScrollView>
       </Footer>
     </>

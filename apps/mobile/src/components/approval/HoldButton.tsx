@@ -88,15 +88,16 @@ export function HoldButton({ label, detail, disabled, onHeld, onActivate }: Prop
         {...(!disabled && withoutHolding)}
         style={[
           styles.button,
+          detail !== null && styles.sentences,
           disabled
             ? { backgroundColor: colors.well, borderColor: colors.hairline }
-            : { backgroundColor: colors.card, borderColor: colors.red },
+            : { backgroundColor: colors.card, borderColor: detail ? colors.outline : colors.red },
         ]}
       >
         <Animated.View style={[styles.fill, { backgroundColor: colors.removedWord }, fill]} />
-        <Icon name="fingerprint" tone={tone} />
+        <Icon name="fingerprint" tone={detail && !disabled ? 'red' : tone} />
         <View style={styles.words}>
-          <Text variant="strong" tone={tone}>
+          <Text variant={detail ? 'control' : 'strong'} tone={tone}>
             {label}
           </Text>
           {detail ? (
@@ -123,6 +124,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     overflow: 'hidden',
   },
+  sentences: { justifyContent: 'flex-start' },
   fill: { position: 'absolute', inset: 0, transformOrigin: 'left' },
   words: { flexShrink: 1 },
 })

@@ -1,20 +1,12 @@
-import { AGENT_NAMES, type ApprovalBody } from '@farnod/shared/schema'
+import type { ApprovalBody } from '@farnod/shared/schema'
 import { reveal } from '@farnod/shared/text'
-import { useSession } from '../../hooks/use-session'
 import { statusOf, type Request } from '../../services/request'
 import { FileDiff } from '../diff/FileDiff'
 import { Banner, Text } from '../ui'
 import { CommandText } from './CommandText'
-import { Fact } from './Fact'
 import { QuestionField } from './QuestionField'
-import { ReasonList } from './ReasonList'
+import { RequestFacts } from './RequestFacts'
 import type { AnswerForm } from './use-answer-form'
-
-const REASON_LABELS = {
-  read: 'Why it is a read',
-  write: 'Why it is a write',
-  destructive: 'Why it is destructive',
-}
 
 type Props = {
   machineId: string
@@ -27,16 +19,6 @@ type Props = {
 /** All that is asked. Both layouts show the same facts, since either can be answered from. */
 export function RequestContent({ machineId, request, body, form, layout }: Props) {
   const { tier, kind } = request
-  const session = useSession(machineId, request.sessionId)
-  const agentReasonLabel = `${session ? AGENT_NAMES[session.agent] : 'The agent'}'s reason`
-  const agentReason = body.agentReason ? `“${reveal(body.agentReason)}”` : null
-  const asksOnly = kind === 'question' || kind === 'other'
-  const reasons = asksOnly ? [] : body.reasons.filter((reason) => reason.tier === tier)
-  const cwd = (
-    <Text selectable variant="code" tone={layout === 'full' ? 'ink' : 'soft'}>
-      {reveal(body.cwd)}
-    </Text>
-  )
   const repeatsBelow = [
     body.files.map(({ path }) => path).join('\n'),
     body.questions.map(({ text }) => text).join('\n'),
@@ -53,39 +35,8 @@ export function RequestContent({ machineId, request, body, form, layout }: Props
       {body.files.map((file, index) => (
         <FileDiff key={index} file={file} />
       ))}
-      {body.details.map(({ label, text }, index) => (
-        <Fact key={index} label={reveal(label)}>
-          <Text selectable variant="code">
-            {reveal(text)}
-          </Text>
-        </Fact>
-      ))}
-      {layout === 'full' ? (
-        <>
-          <Fact label="Working directory">{cwd}</Fact>
-          {reasons.length > 0 && (
-            <Fact label={REASON_LABELS[tier]}>
-              <ReasonList reasons={reasons} variant="body" />
-            </Fact>
-          )}
-          {agentReason && (
-            <Fact label={agentReasonLabel}>
-              <Text>{agentReason}</Text>
-            </Fact>
-          )}
-        </>
-      ) : (
-        <>
-          {cwd}
-          {tier !== 'read' && reasons.length > 0 && (
-            <ReasonList reasons={reasons} variant="small" />
-          )}
-          {agentReason && (
-            <Text variant="small" tone="soft">
-              {agentReasonLabel}: {agentReason}
-            </Text>
-          )}
-        </>
+      {(layout === 'full' || kind !== 'question' || body.details.length > 0) && (
+        <RequestFacts machineId={machineId} request={request} body={body} layout={layout} />
       )}
       {body.questions.map((question) => (
         <QuestionField

@@ -1,6 +1,6 @@
 import { space } from '@farnod/shared/theme'
 import { useEffect, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, type ViewProps } from 'react-native'
 import { useShallow } from 'zustand/react/shallow'
 import type { SessionIds } from '../../services/session-key'
 import { useOutboxStore } from '../../stores/outbox'
@@ -9,10 +9,14 @@ import { column } from '../ui'
 import { TurnStatus } from './TurnStatus'
 import { UndeliveredMessage } from './UndeliveredMessage'
 
-type Props = SessionIds & { onSend: () => void; children: ReactNode }
+type Props = SessionIds & {
+  onSend: () => void
+  onLayout: ViewProps['onLayout']
+  children: ReactNode
+}
 
 /** What is not history yet: open requests, undelivered messages and the running turn. */
-export function TimelineEnd({ onSend, children, ...ids }: Props) {
+export function TimelineEnd({ onSend, onLayout, children, ...ids }: Props) {
   const parcels = useOutboxStore(
     useShallow((outbox) =>
       (outbox[ids.machineId] ?? []).filter(({ message }) => message.sessionId === ids.sessionId),
@@ -24,7 +28,7 @@ export function TimelineEnd({ onSend, children, ...ids }: Props) {
   }, [onSend, sending])
 
   return (
-    <View style={[column, styles.end]}>
+    <View style={[column, styles.end]} onLayout={onLayout}>
       {children}
       <OpenRequests {...ids} />
       {parcels.map((parcel) => (

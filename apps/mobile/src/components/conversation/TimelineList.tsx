@@ -1,9 +1,10 @@
+import { space } from '@farnod/shared/theme'
 import { FlashList, type ListRenderItem } from '@shopify/flash-list'
 import { useCallback, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useOpenRequests } from '../../hooks/use-requests'
 import type { SessionIds } from '../../services/session-key'
 import { Button, column } from '../ui'
-import { JumpToEnd } from './JumpToEnd'
 import { LinkSheet } from './LinkSheet'
 import { toRows, type Row, type ToolCall } from './rows'
 import { TimelineEnd } from './TimelineEnd'
@@ -20,7 +21,9 @@ const kindOf = (row: Row) => row.kind
 export function TimelineList({ machineId, sessionId }: SessionIds) {
   const ids = useMemo(() => ({ machineId, sessionId }), [machineId, sessionId])
   const timeline = useTimeline(ids)
-  const { listProps, farFromEnd, goToEnd, stay } = useFollowing()
+  const [firstRequest] = useOpenRequests(machineId, sessionId)
+  const following = useFollowing(firstRequest?.id)
+  const { stay } = following
   const [openRuns, setOpenRuns] = useState<ReadonlySet<string>>(new Set())
   const [openCall, setOpenCall] = useState<ToolCall | null>(null)
   const [openLink, setOpenLink] = useState<string | null>(null)
@@ -47,7 +50,7 @@ export function TimelineList({ machineId, sessionId }: SessionIds) {
   return (
     <View style={styles.fill}>
       <FlashList
-        {...listProps}
+        {...following.listProps}
         tabIndex={0}
         data={rows}
         keyExtractor={keyOf}
@@ -72,16 +75,28 @@ export function TimelineList({ machineId, sessionId }: SessionIds) {
           ) : null
         }
         ListFooterComponent={
-          <TimelineEnd {...ids} onSend={goToEnd}>
+          <TimelineEnd {...ids} onSend={following.goToEnd} onLayout={following.onFootLayout}>
             <TimelineNotice {...ids} timeline={timeline} />
           </TimelineEnd>
         }
       />
-      {farFromEnd && <JumpToEnd {...ids} onPress={goToEnd} />}
+      {following.farFromNewest && (
+        <Button
+          compact
+          icon="arrow-down"
+          label={firstRequest ? 'A request is waiting' : 'Newest'}
+          variant={firstRequest ? 'primary' : 'secondary'}
+          style={styles.jump}
+          onPress={following.goToNewest}
+        />
+      )}
       {openCall && <ToolCallSheet ids={ids} call={openCall} onClose={() => setOpenCall(null)} />}
       {openLink !== null && <LinkSheet url={openLink} onClose={() => setOpenLink(null)} />}
     </View>
   )
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } })
+const styles = StyleSheet.create({
+  fill: { flex: 1, marginTop: space.sm },
+  jump: { position: 'absolute', bottom: space.sm, alignSelf: 'center' },
+})

@@ -7,7 +7,7 @@ import type { ToolCall, ToolRun } from './rows'
 
 const STATUSES = {
   done: { icon: 'check', prefix: '' },
-  running: { icon: 'timer-sand', prefix: 'in progress · ' },
+  running: { icon: 'timer-sand', prefix: 'pending · ' },
   failed: { icon: 'alert-circle-outline', prefix: 'failed · ' },
   declined: { icon: 'cancel', prefix: 'not run · ' },
 } as const

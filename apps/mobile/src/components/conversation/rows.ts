@@ -15,7 +15,7 @@ const PHRASES: Record<ToolCall['action'], (count: number) => string> = {
   fetch: (count) => `fetched ${countOf(count, 'page')}`,
   other: (count) => `used ${countOf(count, 'tool')}`,
 }
-const UNFINISHED = { running: 'in progress', failed: 'failed', declined: 'not run' }
+const UNFINISHED = { running: 'pending', failed: 'failed', declined: 'not run' }
 
 /** "Read 4 files, searched twice". Only a call that is done counts as having done its work. */
 function summarise(calls: ToolCall[]): string {
