@@ -67,6 +67,9 @@ Farnod is ready at ${app.url}`)
 }
 
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => end(0))
+// Signalling npm alone ends the shell between it and us, which passes nothing on.
+const parent = process.ppid
+setInterval(() => process.ppid !== parent && end(0), 1000)
 
 try {
   await run()

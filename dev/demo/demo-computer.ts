@@ -3,7 +3,7 @@ import type { Computer, ComputerOptions } from '../rig'
 import type { Action, ComputerView } from './control-api'
 import { checkOutProject } from './project'
 import { ERRANDS, replyTo } from './replies'
-import { openSeat } from './seat'
+import { openSeat, viewSeats } from './seat'
 import { keepPairingOpen } from './standing-offer'
 import { billingApi } from './stories/billing-api'
 import { ingest } from './stories/ingest'
@@ -63,10 +63,10 @@ export async function stageComputer(computer: Computer, { id, name, stories }: C
   const { code, fingerprint, ...address } = await invitation()
 
   async function freeSeat(agent: AgentKind, title: string) {
-    const states = await Promise.all(seats.map((seat) => seat.state()))
-    const idle = seats.find((seat, index) => seat.agent === agent && states[index] === 'idle')
+    const views = await viewSeats(computer, seats)
+    const idle = seats[views.findIndex((view) => view.agent === agent && view.state === 'idle')]
     if (idle) return idle
-    if (states.filter((state) => state !== 'ended').length >= MAX_LIVE_SEATS) {
+    if (views.filter(({ state }) => state !== 'ended').length >= MAX_LIVE_SEATS) {
       throw new Error(`No ${AGENT_NAMES[agent]} on ${name} is idle. Answer a request first.`)
     }
     const seat = await openSeat(computer, main.repo, agent, title)
@@ -84,8 +84,10 @@ export async function stageComputer(computer: Computer, { id, name, stories }: C
         return (await freeSeat(action.agent, title)).raise(prompt)
       }
       case 'answer': {
-        const seat = seats.find((candidate) => candidate.id === action.seatId)
-        if (!seat) throw new Error(`${name} has no such session.`)
+        const views = await viewSeats(computer, seats)
+        const seat =
+          seats[views.findIndex((view) => view.id === action.seatId && view.state === 'waiting')]
+        if (!seat) throw new Error('That request is no longer open.')
         return seat.answer(action.reply)
       }
     }
@@ -102,7 +104,7 @@ export async function stageComputer(computer: Computer, { id, name, stories }: C
       code,
       fingerprint,
       network: network.isCut() ? 'cut' : 'up',
-      seats: await Promise.all(seats.map((seat) => seat.view())),
+      seats: await viewSeats(computer, seats),
     }),
     /** One at a time, as there is one keyboard. */
     act(action: Action) {

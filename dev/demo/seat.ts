@@ -15,27 +15,11 @@ export async function openSeat(
 ) {
   const pane = await computer[agent === 'claude' ? 'openClaude' : 'openCodex'](repo, PANE_SIZE)
 
-  async function readState(): Promise<SeatView['state']> {
-    const program = await computer.tmux(
-      'display-message',
-      '-p',
-      '-t',
-      pane.id,
-      '#{pane_current_command}',
-    )
-    if (program.trim() === 'bash') return 'ended'
-    const screen = await pane.screen()
-    if (showsDialog(screen)) return 'waiting'
-    return /esc to interrupt/i.test(screen) ? 'running' : 'idle'
-  }
-  // A visitor who took over the terminal may have closed the pane.
-  const state = () => readState().catch(() => 'ended' as const)
-
   return {
     id: pane.id,
     agent,
-    state,
-    view: async (): Promise<SeatView> => ({ id: pane.id, agent, title, state: await state() }),
+    title,
+    answer: pane.answer,
 
     async play({ prompt, until }: Scene) {
       await pane.prompt(prompt)
@@ -71,11 +55,24 @@ export async function openSeat(
       if (hasRun())
         throw new Error('The agent ran that without asking, under a rule that you granted.')
     },
-
-    async answer(reply: 'yes' | 'no') {
-      if ((await state()) !== 'waiting') throw new Error('That request is no longer open.')
-      await pane.answer(reply)
-    },
   }
 }
-export type Seat = Awaited<ReturnType<typeof openSeat>>
+type Seat = Awaited<ReturnType<typeof openSeat>>
+
+/** tmux searches each pane's screen itself, so that one call serves a whole computer. */
+const PANE_FACTS = String.raw`#{pane_id} #{C/r:^ *(❯|›) 1\. (Yes|Allow)} #{C/i:esc to interrupt} #{pane_current_command}`
+
+export async function viewSeats(computer: Computer, seats: Seat[]): Promise<SeatView[]> {
+  // With its last pane closed from a terminal, tmux is gone too.
+  const listing = await computer.tmux('list-panes', '-a', '-F', PANE_FACTS).catch(() => '')
+  const panes = listing.split('\n').map((line) => line.split(' '))
+
+  function stateOf(id: string): SeatView['state'] {
+    const [, dialogLine, busyLine, program] = panes.find(([paneId]) => paneId === id) ?? []
+    if (!program || program === 'bash') return 'ended'
+    if (dialogLine !== '0') return 'waiting'
+    return busyLine === '0' ? 'idle' : 'running'
+  }
+
+  return seats.map(({ id, agent, title }) => ({ id, agent, title, state: stateOf(id) }))
+}

@@ -57,9 +57,11 @@ export function createHelper(host: Host, address: Address) {
     for (const stream of [started.stdout, started.stderr]) {
       stream?.on('data', (chunk) => (printed += chunk))
     }
+    let hasReported = false
+    started.stdout?.once('data', () => (hasReported = true))
     port = await waitUntil(() => {
       if (hasEnded(started)) throw new Error(`The helper ended at once:\n${printed}`)
-      return findPort()
+      return hasReported && findPort()
     }, 'the helper to listen')
   }
 

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 
 const TIMEOUT_MS = 45_000
-const INTERVAL_MS = 25
+const INTERVAL_MS = { first: 25, longest: 200 }
 
 type Absent = false | null | undefined
 
@@ -12,13 +12,14 @@ export async function waitUntil<T>(
   timeoutMs = TIMEOUT_MS,
 ): Promise<T> {
   const deadline = Date.now() + timeoutMs
-  for (;;) {
+  // Most looks start a process, so a long wait must not take the CPU from what it waits for.
+  for (let interval = INTERVAL_MS.first; ; interval *= 1.2) {
     const found = await look()
     if (found !== false && found !== null && found !== undefined) return found
     if (Date.now() > deadline) {
       throw new Error(`Gave up waiting for ${typeof what === 'string' ? what : what()}`)
     }
-    await sleep(INTERVAL_MS)
+    await sleep(Math.min(interval, INTERVAL_MS.longest))
   }
 }
 

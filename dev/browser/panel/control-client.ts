@@ -11,7 +11,15 @@ async function ask(path: string, init?: RequestInit): Promise<unknown> {
   return body
 }
 
-export const listComputers = async () => z.array(computerViewSchema).parse(await ask(''))
+let firstFingerprint: string | undefined
+
+export async function listComputers() {
+  const computers = z.array(computerViewSchema).parse(await ask(''))
+  firstFingerprint ??= computers[0]?.fingerprint
+  // This tab was left open from an earlier run.
+  if (firstFingerprint !== computers[0]?.fingerprint) location.reload()
+  return computers
+}
 
 export const act = (computerId: string, action: Action) =>
   ask(`/${computerId}/actions`, { method: 'POST', body: JSON.stringify(action) })
