@@ -2,8 +2,11 @@ import type { Span } from '@farnod/shared/schema'
 
 /** Stands in a value for text that could be anything, such as a variable set elsewhere. */
 export const UNKNOWN = '\ue000'
-/** Stands for unknown text that leads nowhere new: a listed file name, a date, a count. */
+/** Stands for unknown text that leads nowhere new: a listed file name, a branch, a date. */
 export const SOME_NAME = '\ue001'
+
+/** Stands for a number or a user name, which can't even be mistaken for code. */
+export const SOME_WORD = '…'
 
 /** Where a value's content comes from, least private first. */
 const ORIGINS = ['typed', 'download', 'files', 'token', 'secret'] as const

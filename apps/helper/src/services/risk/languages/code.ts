@@ -1,16 +1,17 @@
+import { isDatabase } from '../paths/effects'
 import type { Call } from '../rules/call'
 import { isHidden, type Arg } from '../value'
 import { sqlDanger } from './sql'
 
 const TOKENS =
-  /"""[^]*?(?:"""|$)|'''[^]*?(?:'''|$)|"(?:[^"\\\n]|\\[^])*"?|'(?:[^'\\\n]|\\[^])*'?|(?<=^|\s)(?:#|\/\/) [^\n]*/g
+  /"""[^]*?(?:"""|$)|'''[^]*?(?:'''|$)|"(?:[^"\\\n]|\\[^])*"?|'(?:[^'\\\n]|\\[^])*'?|`(?:[^`\\]|\\[^])*`?|(?<=^|\s)(?:#|\/\/) [^\n]*/g
 
 /** Substitutions and matches, but for those that evaluate their replacement. */
 const PERL_PATTERNS =
   /\bs([/|#!])(?:(?:(?!\1|\(\?\{|@\{)[^\\]|\\.){0,2000}\1){2}(?![a-z]{0,8}e)|(?<=(?:if|unless|=~) )\/(?:[^/\\{]|\\.){0,200}\//g
 
 const DELETES =
-  /\b(unlink\w*|rmtree|rmdir\w*|removedirs|rmSync|rimraf|remove_tree|remove_(dir|file|entry)\w*|rm_r?f?|removeSync|emptyDir\w*|send2trash|f?truncate(Sync)?|RemoveAll|removeItem|Remove-Item|(delete|destroy)_?(all|many|one)|drop_?(all|table|database|collection)|flush(all|db)|delete_(object|bucket|item|table|stack)s?|terminate_instances)\b|\b(os|Deno|fse?|file|FileUtils)\.remove\b|\)\.remove ?\(|\brm ?\(|\.rm\b|\b(File|Dir|Files)\.delete\b|\.(delete|drop) ?\( ?\)|\.destroy!?(?![\w(])|\b(requests|httpx|axios|session)\.delete\b|\bfrom os import [\w, ]{0,80}\b(remove|system)\b/i
+  /\b(unlink\w*|rmtree|rmdir\w*|removedirs|rmSync|rimraf|remove_tree|remove_(dir|file|entry)\w*|rm_r?f?|removeSync|emptyDir\w*|send2trash|f?truncate(Sync)?|RemoveAll|removeItem|Remove-Item|(delete|destroy)_?(all|many|one)|drop_?(all|table|database|collection)|flush(all|db)|delete_(object|bucket|item|table|stack)s?|terminate_instances)\b|\b(os|Deno|fse?|file|FileUtils)\.remove\b|\)\.remove ?\(|\brm ?\(|\.rm\b|\b(File|Dir|Files)\.delete\b|\.(delete|drop) ?\( ?\)|\.destroy!?(?![\w(])|\b(requests|httpx|axios|session)\.delete\b|\bfrom os import ([\w, ]{0,80}\b(remove|system)\b|\*)|\bimport (os|shutil) as\b/i
 const SPAWNS =
   /\b(subprocess|child_process|execSync|execFile\w*|spawn\w*|[pP]open\w*|shell_exec|passthru|proc_open|Open3|execa|pexpect|ProcessBuilder|do shell script|Start-Process)\b|\bos\.(exec\w*|fork|startfile)\b|(?<!platform\.)\bsystem2? ?[("$@]|\bDeno\.(run|Command)\b|\bBun\.\$|\$`|\bSystem\.(cmd|shell)\b/
 const KILLS = /\b(os|process|Process|Deno)\.kill(pg)?\b|\.(kill|terminate) ?\(|(^|[;{] ?)kill[ (]/
@@ -26,11 +27,12 @@ const WRITES =
 type Reading = { bare: string; strings: string[] }
 
 /** Splits code of any common language into its strings and the rest. */
-function read(code: string): Reading {
+function read(code: string, backticksRun = false): Reading {
   const strings: string[] = []
   const bare = code.replace(TOKENS, (token, at: number) => {
-    if (!/^['"]/.test(token)) return ''
-    strings.push(token.replace(/^['"]{1,3}/, '').replace(/['"]{1,3}$/, ''))
+    if (backticksRun && token.startsWith('`')) return token
+    if (!/^['"`]/.test(token)) return ''
+    strings.push(token.replace(/^['"`]{1,3}/, '').replace(/['"`]{1,3}$/, ''))
     const closed = token.length > 1 && token.at(-1) === token[0]
     const interpolates = code[at - 1] === 'f' || /[#$@]\{/.test(token)
     // What looks like an open string may be a quote inside a regular expression.
@@ -68,17 +70,24 @@ export function codeDanger(code: string): string | null {
 
 export function rateCode(call: Call, code: Arg): void {
   call.scope.review.budget.spend(code.text.length)
-  const reading = read(call.name === 'perl' ? code.text.replace(PERL_PATTERNS, ' ') : code.text)
+  const backticksRun = /^(perl|ruby|php|rails|artisan)|\.(pl|rb|php)$/.test(call.name)
+  const text = call.name === 'perl' ? code.text.replace(PERL_PATTERNS, ' ') : code.text
+  const reading = read(text, backticksRun)
   const danger = dangerOf(reading)
   if (danger) call.destroys(danger)
   else call.writes(`Runs inline ${call.name} code`)
-  if (/^(perl|ruby|php|rails)/.test(call.name) && /`|\bqx\W|%x\W/.test(reading.bare)) {
+  if (backticksRun && /`|\bqx\W|%x\W/.test(reading.bare)) {
     call.destroys('Runs code that starts other programs')
   }
   const { bare, strings } = reading
   const opensToWrite =
     /\bopen\b/.test(bare) && strings.some((text) => /^([wa]b?\+?|>>?)$/.test(text))
   if (!opensToWrite && !WRITES.test(bare.replace(/std(out|err)\.write|\.append ?\(/g, ''))) return
+  if (opensToWrite)
+    call.changes(
+      strings.filter(isDatabase).map((path) => call.word(path)),
+      'replace',
+    )
   const fromHome = /\b(homedir|home) ?\(|\bHOME\b/.test(bare) || strings.includes('HOME')
   const paths = strings
     .filter((text) =>

@@ -1,6 +1,7 @@
 export type SedEffects = { runs: boolean; unreadable: boolean; writes: string[]; reads: string[] }
 
-const FILLER = /[\s;{}!,$~+\d\ue000\ue001IM]/
+const FILLER = /[\s;{}!,$~+\d\ue000\ue001…IM]/
+const BRACKETS = /^\[\^?\]?(?:\[:\w+:\]|(?!\[:\w+:\])[^\]])*\]/
 const PLAIN_COMMANDS = 'dDgGhHnNpPxz=lqQFv'
 
 /** What a sed script does besides printing. */
@@ -17,8 +18,7 @@ export function readSed(script: string): SedEffects {
   const skipDelimited = (delimiter: string, isPattern: boolean) => {
     until(isPattern ? `${delimiter}[` : delimiter)
     while (isPattern && script[at] === '[' && delimiter !== '[') {
-      const close = script.indexOf(']', at + (script[at + 1] === '^' ? 3 : 2))
-      at = close < 0 ? script.length : close
+      at += BRACKETS.exec(script.slice(at, at + 200))?.[0].length ?? script.length
       until(`${delimiter}[`)
     }
     if (at++ >= script.length) effects.unreadable = true

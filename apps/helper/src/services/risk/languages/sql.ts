@@ -23,7 +23,7 @@ const DANGERS: [RegExp, string][] = [
     "Runs code that can't be checked",
   ],
   [
-    /\\ir? |(^|[ ;])\.(read|restore)\b|(^|; ?)(source|execute|exec|call) /,
+    /\\ir? |(^|[ ;])\.(read|restore)\b|(^|; ?)(source|exec|call) |\bexecute (?!function|procedure|on )/,
     "Runs SQL that isn't shown",
   ],
 ]

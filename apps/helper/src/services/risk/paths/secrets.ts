@@ -12,7 +12,7 @@ const SECRET_DATA =
   /(^|[._-])(secrets?|credentials?|creds|passwords?|service[_-]?account(key)?|adminsdk|(api|private|sa|gcp)[_-]?keys?|token)([._-]|$)/
 const DATA_FILE = /\.(json|ya?ml|toml|ini|txt|csv|conf|cfg|properties|xml|db|enc)$/
 const HARMLESS =
-  /[._-](example|sample|template|tmpl|tpl|dist|defaults?|schema)($|\.)|\.(pub|md|d\.ts)$|^(known_hosts|authorized_keys)$|^(ca|cert|fullchain|chain|public|cacert)\.pem$/
+  /password[_-](reset|policy)|(reset|forgot|change)[_-]password|[._-](example|sample|template|tmpl|tpl|dist|defaults?|schema)($|\.)|\.(pub|md|d\.ts)$|^(known_hosts|authorized_keys)$|^(ca|cert|fullchain|chain|public|cacert)\.pem$/
 const SECRET_PLACE =
   /\/\.(ssh|gnupg|aws|azure|kube|password-store|farnod|secrets)(\/|$)|\/\.config\/(gcloud|op|rclone|doctl|sops|gh\/hosts\.yml|hub)(\/|$)|\/\.docker\/config\.json$|\/library\/(keychains|cookies)|\/keyrings(\/|$)|\/etc\/(g?shadow|sudoers|ssl\/private)|^\/proc\/[^/]+\/environ$|\/run\/secrets(\/|$)|\/(login data|default\/cookies)$/
 const SOURCE_FILE = /\.([cm]?[jt]sx?|py|go|rs|rb|java|kt|swift|php|cs|c|h|cpp|sh|tf)$/

@@ -32,8 +32,9 @@ export class Call {
     private readonly syntax: Syntax = NO_SYNTAX,
     readonly output: Value = usualOutput(args, invocation.input),
   ) {
+    // Each reading of the arguments is paid for, so that no rule can take quadratic time.
     const length = args.reduce((sum, { text }) => sum + Math.min(text.length, 16), 0)
-    invocation.scope.review.budget.spend(0, args.length / 4 + length / 16)
+    invocation.scope.review.budget.spend(0, args.length / 4 + length / 12)
   }
 
   get scope(): Scope {
@@ -60,6 +61,7 @@ export class Call {
   /** The same call, read with these flags as taking a value. */
   valued(flags: string, leading = false): Call {
     const syntax = { valued: flagSet(flags), leading }
+    if (syntax.valued === this.syntax.valued && leading === this.syntax.leading) return this
     return new Call(this.name, this.args, this.invocation, syntax, this.output)
   }
 

@@ -27,6 +27,7 @@ function compile([pattern, rule]: [string, Rule]): Row {
 }
 
 function matches({ words, flags, absent, ends, rule }: Row, { operands, options }: Call): boolean {
+  if (words[0]?.includes(operands[0]?.text ?? '') === false) return false
   if (ends ? operands.length !== words.length : operands.length < words.length) return false
   return (
     words.every((choices, at) => choices?.includes(operands[at]?.text ?? '') ?? true) &&

@@ -8,13 +8,12 @@ import type { Call, Rule } from './call'
 import { alarmIn, isCalm } from './verbs'
 
 const MAX_VERB_POSITION = 6
-const OUTPUT_FLAG =
-  /^(-o|--(out(put)?(-?([dD]ir|[fF]ile|path))?|dest(ination)?|prefix|target-dir))$/
+const OUTPUT_FLAG = /^(-o|--(out(put)?(-?([dD]ir|[fF]ile|path))?|dest(ination)?|target-dir))$/
 const COMMAND_FLAG = /^(-[cxs]|-ex|--(exec|command|cmd|run|shell|on-[a-z]+))$/
 const ALARMING_FLAG =
   /^--(force-)?(delete|destroy|purge|wipe|drop|erase|nuke|prune|truncate|flush|reset|remove|kill|deploy|publish|push|upload|uninstall)(-(all|data|db|database|tables?|files?|existing|old|source|remote|everything))?(=true)?$|^-(delete|destroy|purge|erase)$|^--(delete-|destroy-|purge-|wipe-|remove-all-|dangerously-|accept-data-loss|auto-approve|yolo)|^--(clean|rm|full-refresh|fresh|hard)$/
 const ALARMING_PAIRS =
-  /\b(migrat\w{1,5}|db|schema|database|stack|infra|cluster|env|docker|compose|dev|services)[ :_-](down|undo|revert|redo|fresh|refresh)\b|\b(infra|stack|tf|terraform)[ :_-](apply|up)\b|\bself[ -](update|upgrade)\b/
+  /\b(migrat\w{1,5}|db|schema|database|stack|infra|cluster|env|docker|compose|dev|services)[ :_-](down|undo|revert|redo|fresh|refresh)\b|\b(infra|stack|tf|terraform)[ :_-](apply|up)\b|^down$|\bself[ -](update|upgrade)\b/
 const SCRIPT_FILE = /\.(sh|py|rb|[cm]?[jt]s|sql)$/
 const DATA_FILE =
   /\.(jsonl?|csv|txt|md|html?|css|xml|toml|log|png|jpe?g|svg|pdf|zip|[jt]sx|com|io)$/
@@ -99,8 +98,10 @@ export const byVerbs: Rule = (call) => {
     call.args.some(({ text }, at) => /^-[^=]*$/.test(text) && call.args[at + 1]?.text === verb)
   const calmAt = verbs.findIndex((verb) => isCalm(verb) && !followsFlag(verb))
   const acting = calmAt < 0 ? verbs : verbs.slice(0, calmAt + 1)
-  // In `release list`, the alarming word is only a noun.
-  const isNoun = (verb: string) => calmAt > 0 && /^(release|deploy|rollout|trash)$/.test(verb)
+  // In `release list` and `--mode release`, the alarming word is only a noun.
+  const isNoun = (verb: string) =>
+    (calmAt > 0 && /^(release|deploy|rollout|trash)$/.test(verb)) ||
+    (/^release$/i.test(verb) && followsFlag(verb))
   for (const verb of acting) if (!isNoun(verb)) warnOfName(call, verb)
   const pair = ALARMING_PAIRS.exec([call.name, ...acting].join(' '))?.[0]
   if (pair) warnOfName(call, pair)

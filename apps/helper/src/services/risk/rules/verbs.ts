@@ -54,7 +54,8 @@ export function alarmIn(name: string): string | null {
     if (word === 'and' || word === 'then') calm = false
     else if (CALM.has(word)) calm = true
     // In `build:deploy` and `test:db:reset`, the last word is still what happens.
-    const decisive = /^(deploy|publish)$/.test(word) && /^(build|docs?)$/.test(words[0] ?? '')
+    const decisive = /^(deploy|publish|clean)$/.test(word) && /^(build|docs?)$/.test(words[0] ?? '')
+    if (word === 'release' && /^(android|ios|run|start)$/.test(words[at - 1] ?? '')) continue
     if (calm && !decisive && words[at - 1] !== 'db') continue
     const stem =
       FUSED.exec(word)?.[0] ??

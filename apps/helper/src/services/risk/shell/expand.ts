@@ -1,5 +1,5 @@
 import type { ParameterExpansionPart, SyntaxNode, Word, WordPart } from 'unbash'
-import { SOME_NAME, UNKNOWN, isHidden, morePrivate } from '../value'
+import { SOME_NAME, SOME_WORD, UNKNOWN, morePrivate } from '../value'
 import type { Arg, Origin, Site, Source, Value } from '../value'
 import { expandBraces } from './braces'
 import { eitherOf, type Scope } from './scope'
@@ -75,7 +75,7 @@ function expandPart(part: WordPart, frame: Frame, quoted: boolean): Value {
       return { text: '/dev/fd/63', origin: frame.visit(part, frame).origin }
     case 'ArithmeticExpansion':
       frame.visit(part, frame)
-      return { text: '1', origin: 'typed' }
+      return { text: SOME_WORD, origin: 'typed' }
     case 'ExtendedGlob':
       // To zsh, *(e:…:) and *(+name) are qualifiers that run code.
       if (/^[^|]{0,16}(e[^\w|.*?\s-]|\+\w)/.test(part.pattern)) {
@@ -119,7 +119,7 @@ export function expandText(word: Word, frame: Frame): Arg {
 export function expandWord(word: Word, frame: Frame): Arg[] {
   const { budget } = frame.scope.review
   budget.spend(word.text.length)
-  if (!word.parts) return [expandText(word, frame)]
+  if (!word.parts || !/[$`{]/.test(word.text)) return [expandText(word, frame)]
 
   let texts = ['']
   let origin: Origin = 'typed'
@@ -128,18 +128,18 @@ export function expandWord(word: Word, frame: Frame): Arg[] {
     const endings = part.type === 'BraceExpansion' ? expandBraces(value.text, budget) : [value.text]
     const few = texts.length * endings.length <= MAX_ALTERNATIVES ? endings : [UNKNOWN]
     texts = texts.flatMap((text) => few.map((ending) => text + ending))
-    budget.spend(texts.length * (texts[0]?.length ?? 0) * Number(texts.length > 1))
-    budget.spend(value.text.length)
+    budget.spend(value.text.length, texts.length)
     origin = morePrivate(origin, value.origin)
   }
   const site = siteOf(word, frame)
   const mayBeHome = /^[~{]/.test(word.text)
   const keepsEmpty = /['"]/.test(word.text)
   return texts
-    .flatMap((text) => (mayBeHome ? expandTilde(text, frame.scope) : text).split(BREAK))
-    .filter((text) => text !== '' || keepsEmpty)
-    .map((text) => {
-      budget.spend()
-      return { text, origin, site }
+    .flatMap((text) => {
+      const pieces = (mayBeHome ? expandTilde(text, frame.scope) : text).split(BREAK)
+      budget.spend(text.length, pieces.length)
+      return pieces
     })
+    .filter((text) => text !== '' || keepsEmpty)
+    .map((text) => ({ text, origin, site }))
 }

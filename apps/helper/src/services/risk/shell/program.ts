@@ -6,6 +6,7 @@ import { findTool } from '../tools'
 import { SOME_NAME, isHidden, wordSet, type Arg, type Value } from '../value'
 import type { Invocation } from './scope'
 
+const STEPS_PER_PROGRAM = 6
 const SYSTEM_FOLDER =
   /^(\/usr(\/local)?|\/opt\/(homebrew|local)|\/run\/current-system\/sw)?\/(s?bin|libexec)\/$/
 const ASKS_ABOUT_ITSELF = wordSet('--help --version -version -help -dumpversion -dumpmachine')
@@ -39,7 +40,10 @@ export function runProgram(invocation: Invocation): Value {
     if (open) scope.report({ tier: 'destructive', text: 'Can run any command' }, site)
     return { text: SOME_NAME, origin: 'typed' }
   }
-  scope.review.budget.spend(args.reduce((sum, { text }) => sum + text.length + 16, 0))
+  scope.review.budget.spend(
+    args.reduce((sum, { text }) => sum + text.length, 0),
+    STEPS_PER_PROGRAM,
+  )
   const folder = program.text.slice(0, program.text.lastIndexOf('/') + 1)
   const name = program.text.slice(folder.length)
   const call = new Call(name, args, invocation)

@@ -5,6 +5,8 @@ import { SOME_NAME, type Site, type Value } from '../value'
 import { expandText, expandWord, joinParts, siteOf, type Frame } from './expand'
 import type { Input } from './scope'
 
+const MEANT_EMPTY = /\/(__init__\.py|py\.typed|\.(git)?keep|\.nojekyll)$/
+
 /** Rates a command's redirections around `run`, which gets the input that they give it. */
 export function withRedirects(
   redirects: readonly Redirection[],
@@ -57,12 +59,20 @@ export function withRedirects(
     const earlier = keeps ? traces.contents.get(path) : undefined
     const text = earlier ? `${earlier.text}\n${output.text}` : output.text
     traces.contents.set(path, text === input?.text ? input : { text, origin: output.origin, site })
-    // In `sort a > a`, the shell empties the file before it is read.
+    // Both `sort a > a` and `git show HEAD:a > a` lose what the file held.
     const readsIt =
-      output.origin === 'files' && !!lastOperand && scope.resolve(lastOperand) === path
-    if (keeps || !(readsIt || output.text === '') || !path.startsWith(`${place.projectRoot}/`))
-      continue
-    scope.report({ tier: 'destructive', text: `Empties ${showPath(path, place)}` }, site)
+      output.origin === 'files' &&
+      !!lastOperand &&
+      scope.resolve(lastOperand.replace(/^[^:]*:/, '')) === path
+    const empties = output.text === '' && !MEANT_EMPTY.test(path)
+    if (keeps || !(readsIt || empties) || !path.startsWith(`${place.projectRoot}/`)) continue
+    scope.report(
+      {
+        tier: 'destructive',
+        text: `${readsIt ? 'Overwrites' : 'Empties'} ${showPath(path, place)}`,
+      },
+      site,
+    )
   }
   return output
 }

@@ -2,7 +2,7 @@ import type { Findings, Verdict } from '../findings'
 import { rateChange, type Change } from '../paths/effects'
 import { resolvePath, zoneOf } from '../paths/zones'
 import type { Place } from '../subject'
-import { SOME_NAME, UNKNOWN, wordSet, type Arg, type Site, type Value } from '../value'
+import { SOME_NAME, SOME_WORD, UNKNOWN, wordSet, type Arg, type Site, type Value } from '../value'
 import type { Budget } from './limits'
 import type { Traces } from './traces'
 
@@ -117,7 +117,7 @@ export class Scope {
     if (name === 'HOME') return this.review.place.home
     if (name === 'PWD') return this.cwd
     if (name === 'TMPDIR') return '/tmp/'
-    return PLAIN_VARIABLES.has(name) ? SOME_NAME : UNKNOWN
+    return PLAIN_VARIABLES.has(name) ? SOME_WORD : UNKNOWN
   }
 }
 

@@ -96,7 +96,7 @@ export const builds: Family = {
   xcodebuild: cases(
     {
       '$ -list|-showsdks|-showBuildSettings|-showdestinations|-version': inert,
-      '': (call) => targets(call.with([...withoutRebuild(call.operands), call.word('build')])),
+      '': (call) => targets(call.with(withoutRebuild(call.operands))),
     },
     '-scheme -workspace -project -configuration -destination -sdk -target -derivedDataPath -archivePath',
   ),

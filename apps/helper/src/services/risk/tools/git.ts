@@ -3,23 +3,21 @@ import { showsSecret, uploads, wrapper, write, type Family } from '../rules/basi
 import { lineWrapper } from '../rules/basic'
 import type { Rule } from '../rules/call'
 import { cases } from '../rules/cases'
-import { withText, wordSet } from '../value'
+import { SOME_NAME, withText } from '../value'
 import { appliesPatch } from './archives'
 import { gitConfig, rateSetting } from './git-config'
+import { checkout, discards, movesBranch, push, switches } from './git-refs'
 
-const discards = destroy('Discards uncommitted changes')
-const rewrites = destroy('Rewrites history')
+export const rewrites = destroy('Rewrites history')
 const prunes = destroy("Deletes git's means of recovery")
-const movesBranch = destroy('Overwrites a branch')
-const changesRepo = write('Changes the repository')
-const switches = write('Switches branches')
+export const changesRepo = write('Changes the repository')
 const fetches = write('Fetches from a remote')
 
-const PATH_NAMES = wordSet('src lib app apps packages tests Makefile Dockerfile Gemfile LICENSE')
-const LOOKS_LIKE_PATH = /^\.|^:|^\/|[*?]|\/$|\.(?!x$)[a-z]\w{0,9}$|^(src|lib|app|packages)\//i
+const listsFiles: Rule = (call) => call.prints({ text: `./${SOME_NAME}` })
 
 const shows: Rule = (call) => {
   output('--output')(call)
+  if (call.options.surely('--name-only')) listsFiles(call)
   if (call.options.surely('--stat', '--name-only', '--name-status', '--oneline')) return
   call.reads(
     call.operands
@@ -29,48 +27,12 @@ const shows: Rule = (call) => {
   call.carries('files')
 }
 
-const checkout = cases(
-  {
-    '-f|--force|-p|--patch|--ours|--theirs|--pathspec-from-file': discards,
-    '* --': discards,
-    '-B': movesBranch,
-    '-b|--orphan|-t|--track|--detach': switches,
-    '* *': discards,
-    '': (call) => {
-      const target = call.operands[0]?.text ?? ''
-      const isPath = LOOKS_LIKE_PATH.test(target) || PATH_NAMES.has(target)
-      return isPath ? discards(call) : switches(call)
-    },
-  },
-  '-b -B --orphan',
-)
-
-const push = cases(
-  {
-    '-n|--dry-run': dryRun,
-    '-f|--force|--force-with-lease|--force-if-includes|--mirror': destroy(
-      'Overwrites history on the remote',
-    ),
-    '-d|--delete|--prune': destroy('Deletes branches or tags on the remote'),
-    '': (call) => {
-      call.writes('Pushes commits')
-      hook('--receive-pack', '--exec')(call)
-      for (const { text } of call.operands) {
-        if (text.startsWith('+')) call.destroys('Overwrites history on the remote')
-        if (text.startsWith(':')) call.destroys('Deletes branches or tags on the remote')
-        if (/:\/\/|^\w+@[\w.-]+:/.test(text))
-          call.destroys('Sends the repository to an address that is no saved remote')
-      }
-    },
-  },
-  '-o --push-option --repo',
-)
-
 const LISTING = '--contains --no-contains --merged --no-merged --points-at --sort --format'
 const LISTS = '-l|--list|--contains|--no-contains|--merged|--no-merged|--points-at'
 
 const subcommands = cases({
-  [`status|ls-files|ls-tree|rev-list|describe|shortlog|name-rev|merge-base|for-each-ref|show-ref|
+  'ls-files': listsFiles,
+  [`status|ls-tree|rev-list|describe|shortlog|name-rev|merge-base|for-each-ref|show-ref|
     show-branch|count-objects|check-ignore|check-attr|check-ref-format|check-mailmap|cherry|var|
     verify-commit|verify-tag|verify-pack|version|help|patch-id|stripspace|merge-tree|column`]:
     inert,
@@ -106,7 +68,7 @@ const subcommands = cases({
     '--cached': write('Stops tracking files'),
     '': (call) => call.destroys(`Deletes ${call.list(call.operands)}`),
   }),
-  mv: (call) => call.runs([call.word('mv'), ...call.args]),
+  mv: cases({ '-n|--dry-run': inert, '': (call) => call.runs([call.word('mv'), ...call.args]) }),
   branch: cases(
     {
       '-d|-D|--delete': destroy('Deletes a branch'),
@@ -171,12 +133,19 @@ const subcommands = cases({
     '--skip': destroy('Drops a commit'),
     '': all(write('Rebases commits'), hook('-x', '--exec')),
   }),
-  apply: cases({ '--check|--stat|--numstat|--summary !--apply': inert, '': appliesPatch }),
+  apply: cases({
+    '--check|--stat|--numstat|--summary !--apply': inert,
+    '-R|--reverse !--cached': (call) =>
+      call.output.origin === 'files' ? discards(call) : appliesPatch(call),
+    '': appliesPatch,
+  }),
   'symbolic-ref': cases({ '-d|--delete': movesBranch, '* $': inert, '': changesRepo }),
   'sparse-checkout': cases({ list: inert, '': changesRepo }),
   'fetch|pull|clone': all(fetches, hook('--upload-pack')),
   'ls-remote': all(query, hook('--upload-pack')),
   'difftool|mergetool': all(changesRepo, hook('-x', '--extcmd')),
+  'format-patch --stdout': shows,
+  'rerere status|diff|remaining': inert,
   'archive|format-patch': all(
     write('Exports from the repository'),
     output('-o', '--output'),
@@ -205,7 +174,7 @@ const subcommands = cases({
   $: inert,
 })
 
-const git: Rule = (given) => {
+export const git: Rule = (given) => {
   const parsed = given.valued('-C -c --git-dir --work-tree --namespace --config-env', true)
   const call = parsed.within(parsed.options.values('-C', '--work-tree'))
   for (const setting of call.options.values('-c')) {
@@ -217,40 +186,4 @@ const git: Rule = (given) => {
   }
   if (call.operands.length === 2 && call.operands[1]?.text === '-h') return
   subcommands(call.with(call.operands).valued(''))
-}
-
-const changesHooks = destroy('Changes git hooks')
-
-export const versionControl: Family = {
-  'git hub yadm': git,
-  'git-filter-repo bfg': rewrites,
-  tig: inert,
-  'hg sl': cases({
-    'status|st|log|diff|cat|annotate|blame|summary|id|heads|branches|tags|root|paths|files': inert,
-    'revert|strip|purge|rollback': discards,
-    'update|up|checkout|goto -C|--clean': discards,
-    'push !-f|--force': write('Pushes commits'),
-    'commit|ci': write('Makes a commit'),
-  }),
-  svn: cases({
-    'status|st|diff|info !-u': inert,
-    revert: discards,
-    'commit|ci|cleanup !--remove-unversioned': changesRepo,
-  }),
-  jj: cases(
-    {
-      'status|st|log|diff|show|root|evolog': inert,
-      'op|bookmark|file|config log|list|show': inert,
-      'abandon|restore': discards,
-      'git push !--deleted': write('Pushes commits'),
-      'describe|commit|new': changesRepo,
-    },
-    '-r -m -R',
-  ),
-  'pre-commit prek lefthook overcommit': cases({
-    'install|uninstall|add|autoupdate': changesHooks,
-    '--install|--uninstall': changesHooks,
-    run: write(),
-  }),
-  'husky husky-init simple-git-hooks': changesHooks,
 }

@@ -8,8 +8,8 @@ import { containers } from './containers'
 import { databases } from './databases'
 import { files } from './files'
 import { forges } from './forges'
-import { versionControl } from './git'
 import { guards } from './guards'
+import { http } from './http'
 import { interpreters } from './interpreters'
 import { javascript } from './javascript'
 import { languages } from './languages'
@@ -21,6 +21,7 @@ import { secrets } from './secrets'
 import { services } from './services'
 import { system } from './system'
 import { text } from './text'
+import { versionControl } from './version-control'
 import { wrappers } from './wrappers'
 
 export const FAMILIES = [
@@ -34,6 +35,7 @@ export const FAMILIES = [
   forges,
   versionControl,
   guards,
+  http,
   interpreters,
   javascript,
   languages,

@@ -1,5 +1,5 @@
 import { rateCode } from '../languages/code'
-import { all, cleans, configures, deploys, destroy, dryRun, each } from '../rules/basic'
+import { all, cleans, configures, deploys, dryRun, each } from '../rules/basic'
 import {
   inert,
   installs,
@@ -24,6 +24,7 @@ const PROGRAM_OF = new Map([
   ['@angular/cli', 'ng'],
   ['@playwright/test', 'playwright'],
   ['typescript', 'tsc'],
+  ['cap', 'capacitor'],
   ['@changesets/cli', 'changeset'],
 ])
 
@@ -85,7 +86,7 @@ const manager = (otherwise: Rule, valued: string): Rule => {
       'workspace *': (call) => rule(call),
       'workspaces list|info': inert,
       'workspaces foreach|run': (call) => rule(call),
-      'ls|list|ll|la|why|explain|root|prefix|bin|help|query|licenses': inert,
+      'ls|list|ll|la|why|explain|root|prefix|bin|help|get|query|licenses': inert,
       'pkg|config|c|pm|global get|list|ls|bin|dir': inert,
       'cache|store dir|path|ls|list|status': inert,
       'version $ !--patch|--minor|--major|--new-version': inert,

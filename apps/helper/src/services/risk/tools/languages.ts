@@ -25,12 +25,14 @@ import { runsFile } from './shells'
 
 /** `go run` and its like: the program's name and its arguments say what it does. */
 const runsProgram: Rule = (call) => {
-  const own = call.valued('--bin -p --package --example --project --features -tags')
-  for (const { text } of own.options.values('--bin', '--example', '--project'))
-    warnOfName(call, text)
+  const own = call.valued(
+    '--bin -p --package --example --project --features -tags -c --configuration --profile',
+  )
+  for (const { text } of own.options.values('--bin', '--project')) warnOfName(call, text)
   const args = own.args.filter(({ text }) => text !== '--')
   if (own.operands.length > 0) projectScript(own.with(args))
-  else byVerbs(own.with([...args, call.word('run')]))
+  else if (call.open) ordinary(call)
+  else byVerbs(own.with(args))
 }
 
 const inlineCode =
@@ -86,7 +88,7 @@ export const languages: Family = {
     'check|doc|override': write(),
     '': unlessAsking(systemInstall),
   }),
-  rustc: cases({ '$ --print|--explain|-V': inert, '': ordinary }, '--print --explain'),
+  rustc: cases({ '$ --print|--explain|-V|--version': inert, '': ordinary }, '--print --explain'),
   'rustfmt stylua dprint taplo': checker('--check'),
   'shellcheck hadolint yamllint actionlint': inert,
   gem: cases({

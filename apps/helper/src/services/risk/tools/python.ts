@@ -4,7 +4,7 @@ import { all, cleans, configures, dropsData, dryRun, each, inert, installs } fro
 import { publishes, query, systemInstall, write, type Family } from '../rules/basic'
 import type { Rule } from '../rules/call'
 import { cases } from '../rules/cases'
-import { ordinary, targets, unlessAsking } from '../rules/unknown'
+import { ordinary, targets, warnOfName, unlessAsking } from '../rules/unknown'
 import { sqlClient } from './databases'
 import { checker, packageRunner } from './javascript'
 
@@ -65,6 +65,7 @@ export const python: Family = {
       'tool|python|cache list|dir|find': inert,
       'tool|python|self install|uninstall|upgrade|update|update-shell': systemInstall,
       'add|remove|sync|lock': installs,
+      'tree --frozen': inert,
       'version|help $ !--bump': inert,
     },
     UV_VALUED,
@@ -113,9 +114,10 @@ export const python: Family = {
     '': ordinary,
   }),
   'black isort yapf autopep8': checker('--check|--check-only|--diff'),
-  'tox nox': all(ordinary, (call) =>
-    targets(call.with(call.valued('-e -s').options.values('-e', '-s').concat(call.word('run')))),
-  ),
+  'tox nox': (call) => {
+    ordinary(call)
+    for (const { text } of call.valued('-e -s').options.values('-e', '-s')) warnOfName(call, text)
+  },
   'invoke inv fab poe': targets,
   ...each(
     `pytest py.test unittest doctest nose2 mypy pyright pylint flake8 pyflakes pycodestyle bandit vulture

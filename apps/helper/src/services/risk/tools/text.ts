@@ -146,13 +146,17 @@ export const text: Family = {
     '': jq,
   }),
   sd: cases({ '-p|--preview': reader, '* * $': inert, '': changesOperands('edit', 2) }),
-  'xmllint htmlq glow mdcat gron ffprobe mediainfo': all(
+  'xmllint htmlq glow mdcat gron mediainfo': all(
     valued('--xpath', reader),
     output('-o', '--output', '--Logfile', '--LogFile'),
     (call) => {
       if (call.operands.some(({ text }) => /^\w+:\/\//.test(text))) query(call)
     },
   ),
+  ffprobe: (call) =>
+    call.args.some(({ text }) => /^(-o$|-report$|\w+:\/\/)/.test(text))
+      ? call.writes()
+      : reader(call),
   'xsv qsv': cases({
     'headers|count|stats|table|select|search|slice|frequency|sort': all(
       reader,

@@ -51,6 +51,9 @@ const SUBJECTS = {
       git restore --staged a
       git fetch --prune`,
     destructive: `git checkout README.md
+      git diff --name-only | xargs git checkout
+      git diff | git apply -R
+      git show HEAD:a.ts > a.ts
       git restore --staged --worktree a
       git push origin +main
       git branch -D a
@@ -89,6 +92,7 @@ const SUBJECTS = {
   'tools that no table names': {
     write: `acme users list --status deleted
       acme release list
+      acme run --mode release
       acme purge --dry-run
       npm run build:release
       npm test -- -t delete
