@@ -4,6 +4,11 @@ body {
   -webkit-font-smoothing: antialiased;
 }
 
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 .page {
   --phone-height: 100dvh;
   display: flex;

@@ -51,6 +51,7 @@ export class FakeComputer {
     'approval.states': () => [],
     'approval.answer': ({ id, optionId }) => this.acknowledge(id, optionId),
     'message.receipts': () => [],
+    'timeline.open': () => ({ items: [], before: null }),
     'timeline.close': () => ({}),
   }
 

@@ -15,20 +15,19 @@ import { useFleetItems } from './use-fleet'
 const FREE_POSITION = { disabled: true }
 
 function renderItem({ item }: { item: FleetItem }) {
-  const { key, ...row } = item
   return (
     <View style={column}>
       <ItemBoundary item={item}>
-        {row.type === 'machine' && <MachineHeading {...row} />}
-        {row.type === 'project' && <ProjectHeading {...row} />}
-        {row.type === 'session' && <SessionRow {...row} />}
+        {item.type === 'machine' && <MachineHeading {...item} />}
+        {item.type === 'project' && <ProjectHeading {...item} />}
+        {item.type === 'session' && <SessionRow {...item} />}
       </ItemBoundary>
     </View>
   )
 }
 
-const keyOf = (item: FleetItem) => item.key
-const typeOf = (item: FleetItem) => item.type
+// FlashList moves a keyed cell only on the screen. Keyed by place, rows are also read in order.
+const placeOf = (_: FleetItem, index: number) => String(index)
 
 export function Fleet() {
   const list = useRef<FlashListRef<FleetItem>>(null)
@@ -38,8 +37,7 @@ export function Fleet() {
       ref={list}
       data={useFleetItems()}
       renderItem={renderItem}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
+      keyExtractor={placeOf}
       ListHeaderComponent={FleetTitle}
       maintainVisibleContentPosition={FREE_POSITION}
       contentContainerStyle={styles.content}

@@ -17,7 +17,7 @@ export type Entry = {
   waitingSince: number | null
 }
 
-export type FleetItem = { key: string; machineId: string } & (
+export type FleetItem = { machineId: string } & (
   | { type: 'machine'; name: string; isEmpty: boolean }
   | { type: 'project'; project: Project; machineName: string; sharesName: boolean }
   | ({ type: 'session'; isLast: boolean } & Entry)
@@ -82,20 +82,21 @@ function itemsOf({ id: machineId, name }: MachineFleet, projects: ProjectGroup[]
     nameCounts.set(project.name, (nameCounts.get(project.name) ?? 0) + 1)
   }
   return [
-    { type: 'machine', key: machineId, machineId, name, isEmpty: projects.length === 0 },
+    { type: 'machine', machineId, name, isEmpty: projects.length === 0 },
     ...projects.flatMap(({ project, entries }): FleetItem[] => [
       {
         type: 'project',
-        key: `${machineId} project ${project.id}`,
         machineId,
         project,
         machineName: name,
         sharesName: nameCounts.get(project.name) !== 1,
       },
-      ...entries.map((entry, index): FleetItem => {
-        const key = `${machineId} session ${entry.session.id}`
-        return { type: 'session', key, machineId, isLast: index === entries.length - 1, ...entry }
-      }),
+      ...entries.map((entry, index): FleetItem => ({
+        type: 'session',
+        machineId,
+        isLast: index === entries.length - 1,
+        ...entry,
+      })),
     ]),
   ]
 }
