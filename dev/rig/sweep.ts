@@ -40,7 +40,7 @@ export async function sweep(root: string, ...otherFolders: string[]): Promise<vo
   const orphans = await readNotes(root, 'orphans')
   const ownPrograms = [`${root}/bin/`, `node ${root}/bin/`, `${process.execPath} ${root}/bin/`]
   const frozen = new Set<number>()
-  const isOurs = (row: Row) =>
+  const isOurs = (row: ProcessRow) =>
     children.includes(row.group) ||
     orphans.includes(describe(row)) ||
     frozen.has(row.parent) ||
