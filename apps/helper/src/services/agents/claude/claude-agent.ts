@@ -9,6 +9,7 @@ import { serveHooks, type PluginCall } from './hook-server'
 import { placesOf } from './places'
 import { OUT_OF_REACH } from './prompts/held-prompt'
 import { permissionRequestSchema } from './prompts/request'
+import { NO_STOP } from './session'
 import { readItemText } from './transcript/item-text'
 import { readPage } from './transcript/page'
 import { versionProblem } from './version'
@@ -83,7 +84,7 @@ export function createClaudeAgent(host: AgentHost): Agent {
     send: async (sessionId, message) => sessionFor(sessionId).outbox.send(message),
 
     async stopTurn() {
-      throw new Refusal('unavailable', 'Claude Code can be stopped only in its terminal.')
+      throw new Refusal('unavailable', NO_STOP)
     },
 
     readPage: async (sessionId, before) => readPage(sessionFor(sessionId).follower, before),

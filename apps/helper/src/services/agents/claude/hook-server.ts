@@ -34,6 +34,12 @@ export class WaitingCall {
     }, KEEP_ALIVE_MS).unref()
   }
 
+  /** Lets the caller ask afresh before its own time limit runs out. */
+  replyNullAfter(delayMs: number): void {
+    const timer = setTimeout(() => this.open && this.reply(null), delayMs).unref()
+    this.response.once('close', () => clearTimeout(timer))
+  }
+
   onHangUp(listener: () => void): void {
     if (this.response.destroyed) queueMicrotask(listener)
     else this.response.once('close', () => this.response.writableEnded || listener())

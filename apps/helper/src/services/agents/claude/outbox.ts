@@ -10,6 +10,7 @@ import type { HandOver } from './notes'
 // The plugin calls again every second while it finds no helper.
 const PLUGIN_PATIENCE_MS = 10_000
 const RECORD_PATIENCE_MS = 5000
+const LONGEST_WAIT_MS = 5 * 60_000
 
 const UNREACHABLE =
   'The plugin in this session takes no messages. Type /reload-plugins on the computer, or use the terminal.'
@@ -22,6 +23,14 @@ type Message = { id: string; text: string }
 type Note = { read(): HandOver | null; write(handOver: HandOver): void }
 
 const ticketFor = ({ messageId, at }: HandOver) => `${at} ${messageId}`
+
+const STOPPED =
+  'Claude Code was stopped with Esc, and takes its next message only from its own prompt. Type it in the terminal.'
+
+function explainRefusal(refusal: string): string {
+  if (refusal.includes('session was stopped')) return STOPPED
+  return `Claude Code did not take it: ${shorten(refusal, 200).replace(/\.$/, '')}.`
+}
 
 /**
  * A session's messages. The plugin takes one, submits it, and calls for the next only once Claude
@@ -66,6 +75,7 @@ export class Outbox {
   pluginCalled(body: string, call: WaitingCall): void {
     if (this.plugin?.open) this.plugin.release()
     this.plugin = call
+    call.replyNullAfter(LONGEST_WAIT_MS)
     call.onHangUp(() => this.plugin === call && this.proceed())
     this.setProblem(null)
     this.cancelTimer()
@@ -77,7 +87,7 @@ export class Outbox {
     } else if (last.refusal === null) {
       this.after(RECORD_PATIENCE_MS, () => this.deliverUnrecorded())
     } else {
-      this.drop(`Claude Code refused it: ${shorten(last.refusal, 200)}`)
+      this.drop(explainRefusal(last.refusal))
     }
   }
 

@@ -78,13 +78,17 @@ async function runHook($, env, action) {
   return exitCode === 0
 }
 
+// A killed helper leaves its socket behind, which is worth only a rare try.
+async function isWorthTrying($, state) {
+  const { mtimeMs } = await $.fs.stat(SOCKET)
+  state.tries = mtimeMs === state.socketMadeAt ? state.tries + 1 : 0
+  state.socketMadeAt = mtimeMs
+  return state.tries < 5 || state.tries % 60 === 0
+}
+
 async function takeMessages($, state) {
   try {
-    for (;;) {
-      const { mtimeMs } = await $.fs.stat(SOCKET)
-      if (mtimeMs !== state.socketMadeAt) state.trusted = await runHook($, state.env, 'trust')
-      state.socketMadeAt = mtimeMs
-      if (!state.trusted) break
+    while ((await isWorthTrying($, state)) && (await runHook($, state.env, 'trust'))) {
       const reply = await $.http.fetch('http://localhost/next?pid=' + state.env.CLAUDE_PID, {
         method: 'POST',
         socketPath: SOCKET,
@@ -92,7 +96,9 @@ async function takeMessages($, state) {
         body: JSON.stringify({ last: state.last }),
       })
       if (reply.status !== 200) break
-      state.last = await submit($, JSON.parse(reply.text))
+      state.tries = 0
+      const message = JSON.parse(reply.text)
+      if (message) state.last = await submit($, message)
     }
   } catch {
     // The helper is down.

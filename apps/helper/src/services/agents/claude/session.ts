@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs'
 import { isDeepStrictEqual } from 'node:util'
-import type { Capability } from '@farnod/shared/schema'
 import type { Pane } from '../../tmux/pane'
 import type { AgentHost, AgentItem, AgentSession } from '../agent'
 import { handOverNote, readAnnouncement } from './notes'
@@ -14,13 +13,11 @@ import { locateTranscript } from './transcript/locate'
 import { versionProblem } from './version'
 
 const PLUGIN_LOAD_MS = 4000
+const TRANSCRIPT_DUE_MS = 10_000
 
 const NO_PLUGIN =
   'This session runs without the Farnod plugin, so the phone can’t answer or message it. Type /reload-plugins in it on the computer.'
-const NO_STOP: Capability = {
-  on: false,
-  reason: 'To stop Claude Code, take over the terminal and press Esc.',
-}
+export const NO_STOP = 'To stop Claude Code, take over the terminal and press Esc.'
 
 /** Named after its process, since /clear and /resume change the conversation's id. */
 export const sessionIdOf = ({ pid, startedAt }: Status) => `claude-${pid}-${startedAt}`
@@ -33,7 +30,7 @@ export class ClaudeSession {
 
   private conversation: Conversation
   private turnStartedAt: number | null = null
-  private lastIdleAt = 0
+  private wasEverIdle = false
   private reported: AgentSession | null = null
   private stopped = false
 
@@ -63,11 +60,11 @@ export class ClaudeSession {
     this.status = status
     this.plugin ??= readAnnouncement(this.places, status)
 
-    if (status.status === 'idle') this.lastIdleAt = status.statusUpdatedAt
+    this.wasEverIdle ||= status.status === 'idle'
     if (status.status === 'idle') this.turnStartedAt = null
     else if (!showsMenu(status)) this.turnStartedAt ??= status.statusUpdatedAt
 
-    const active = changed || this.turnStartedAt !== null
+    const active = Date.now() - status.statusUpdatedAt < TRANSCRIPT_DUE_MS
     const astray = active && !existsSync(this.follower.file.path)
     if (status.sessionId !== before.sessionId) this.relocate()
     else if (astray && this.relocate()) this.host.conversationReplaced(this.id)
@@ -104,7 +101,7 @@ export class ClaudeSession {
   private follow(path: string): Conversation {
     const since = Math.min(this.prompts.oldestAt, this.outbox.handOver?.at ?? Infinity)
     return new Conversation(
-      { path, cwd: this.status.cwd, since, processStartedAt: this.status.startedAt },
+      { path, since, processStartedAt: this.status.startedAt },
       {
         onChange: (items) => this.takeRecords(items),
         onRewritten: () => this.host.conversationReplaced(this.id),
@@ -134,7 +131,7 @@ export class ClaudeSession {
     const notice = versionProblem(status.version) ?? (lacksPlugin ? NO_PLUGIN : null)
     const sendProblem = notice ?? this.outbox.problem
     // A helper that starts mid-turn never saw the turn begin, but its prompt is on record.
-    const promptAt = this.lastIdleAt === 0 ? conversation.lastPromptAt : 0
+    const promptAt = this.wasEverIdle ? 0 : conversation.lastPromptAt
     return {
       id: this.id,
       conversationId: status.sessionId,
@@ -146,7 +143,7 @@ export class ClaudeSession {
       notice,
       pane: this.plugin?.pane ?? null,
       send: sendProblem ? { on: false, reason: sendProblem } : { on: true },
-      stop: NO_STOP,
+      stop: { on: false, reason: NO_STOP },
       startedAt: status.startedAt,
       updatedAt: Math.max(status.startedAt, status.statusUpdatedAt, conversation.lastActivityAt),
     }

@@ -1,4 +1,5 @@
-import { isAbsolute, relative } from 'node:path'
+import { homedir } from 'node:os'
+import { relative, resolve } from 'node:path'
 import { shorten } from '@farnod/shared/text'
 import * as z from 'zod/mini'
 import { digest } from '../../../digest'
@@ -40,27 +41,35 @@ export function parseMcpName(name: string): { server: string; tool: string | nul
   return server ? { server, tool: tool === '*' ? null : tool } : null
 }
 
-function subjectOf(name: string, input: ToolInput): string {
+export const shortPath = (path: string, cwd: string) =>
+  path.startsWith(`${cwd}/`) ? relative(cwd, path) : path
+
+const takesPath = (tool?: Tool) => tool?.subject?.endsWith('_path')
+
+function subjectOf(name: string, input: ToolInput, cwd: string): string {
   const tool = TOOLS.get(name)
-  if (tool) return tool.subject ? showValue(input[tool.subject] ?? '') : ''
-  return Object.keys(input)
-    .sort()
-    .map((key) => `${key}=${JSON.stringify(input[key])}`)
-    .join(' ')
+  if (!tool) {
+    const keys = Object.keys(input).sort()
+    return keys.map((key) => `${key}=${JSON.stringify(input[key])}`).join(' ')
+  }
+  const subject = tool.subject ? showValue(input[tool.subject] ?? '') : ''
+  // The transcript has a path as the model wrote it, and a hook gets it in full.
+  return takesPath(tool) ? resolve(cwd, subject.replace(/^~(?=\/)/, homedir)) : subject
 }
 
 /** A permission request carries no call id, so this ties it to its call in the transcript. */
-export const fingerprint = (name: string, input: ToolInput) => digest(subjectOf(name, input))
+export function fingerprint(name: string, input: ToolInput, cwd: string): string {
+  return digest(subjectOf(name, input, cwd))
+}
 
 export function nameCall(name: string, input: ToolInput, cwd: string) {
   const mcp = parseMcpName(name)
-  const tool = TOOLS.get(name) ?? {
-    action: 'other',
-    name: mcp ? `${mcp.server} ${mcp.tool}` : name,
-  }
-  const subject = subjectOf(name, input)
-  const inProject =
-    tool.subject?.endsWith('path') && isAbsolute(cwd) && subject.startsWith(`${cwd}/`)
-  const parts = [tool.name, inProject ? relative(cwd, subject) : subject]
-  return { action: tool.action, text: shorten(parts.filter(Boolean).join(': '), MAX_LINE_LENGTH) }
+  const tool = TOOLS.get(name)
+  const subject = subjectOf(name, input, cwd)
+  const parts = [
+    tool ? tool.name : mcp ? `${mcp.server} ${mcp.tool}` : name,
+    takesPath(tool) ? shortPath(subject, cwd) : subject,
+  ]
+  const text = shorten(parts.filter(Boolean).join(': '), MAX_LINE_LENGTH)
+  return { action: tool?.action ?? 'other', text }
 }

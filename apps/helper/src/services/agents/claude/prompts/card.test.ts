@@ -27,7 +27,7 @@ test.each([
 
 test('a scope names every rule, and how far it reaches', () => {
   expect(grantFor(rules('npm run *', 'make')).scope).toBe(
-    'Claude Code no longer asks about any command that starts with “npm run”, or the command “make”. This is saved in your Claude Code settings, for every session in every project.',
+    'Allows “npm run *” and “make” in every project from now on (your Claude Code settings).',
   )
 })
 

@@ -6,7 +6,7 @@ const LOOK_UNATTENDED_MS = 1000
 
 // tmux stops drawing a client's panes under a message, so other panes get a short and rare one.
 const IN_PANE = {
-  text: 'Farnod: a Claude Code prompt waits on your phone. Press any key to answer it here.',
+  text: 'Farnod: a Claude Code prompt waits. Press the right arrow to see it here.',
   showMs: 1500,
   everyMs: 900,
 }
@@ -36,7 +36,7 @@ async function listPeople(socket: string) {
  * Says on the status line that a prompt waits, and changes no tmux option. Resolves when someone
  * presses a key in the pane, or when tmux can no longer tell.
  */
-export async function waitForPerson(pane: Pane, signal: AbortSignal): Promise<void> {
+async function waitForPerson(pane: Pane, signal: AbortSignal): Promise<void> {
   const since = Math.floor(Date.now() / 1000)
   const toldAt = new Map<string, number>()
 
@@ -54,5 +54,24 @@ export async function waitForPerson(pane: Pane, signal: AbortSignal): Promise<vo
       await runTmux(pane.socket, command).catch(() => '')
     }
     await sleep(people.length > 0 ? LOOK_MS : LOOK_UNATTENDED_MS, undefined, { ref: false })
+  }
+}
+
+/** Runs only while a hook hides a dialog. */
+export class DeskWatch {
+  private watching: AbortController | null = null
+
+  constructor(private readonly onPerson: () => void) {}
+
+  start(pane: Pane): void {
+    if (this.watching) return
+    this.watching = new AbortController()
+    const { signal } = this.watching
+    void waitForPerson(pane, signal).then(() => signal.aborted || this.onPerson())
+  }
+
+  stop(): void {
+    this.watching?.abort()
+    this.watching = null
   }
 }

@@ -3,6 +3,7 @@ import type { DiffFile } from '@farnod/shared/schema'
 import * as z from 'zod/mini'
 import { diffTexts } from '../../../diff/diff-texts'
 import { readSmallFile, statOf } from '../files'
+import { shortPath } from '../tools'
 import type { PermissionRequest } from './request'
 import type { Subject } from './subject'
 
@@ -44,14 +45,14 @@ function diffWrite(path: string, content: string): DiffFile {
   return { ...diffTexts(path, '', content), note }
 }
 
-function subject(path: string, files: DiffFile[], shown: string[]): Subject {
+function subject(path: string, cwd: string, files: DiffFile[], shown: string[]): Subject {
   const exists = statOf(path) !== null
   return {
     kind: 'edit',
     title: exists ? 'Edit this file?' : 'Create this file?',
-    command: path,
+    command: shortPath(path, cwd),
     actions: [{ kind: 'edit', path, change: exists ? 'modify' : 'create' }],
-    files,
+    files: files.map((file) => ({ ...file, path: shortPath(path, cwd) })),
     shown,
     prevented: exists ? 'The file stays as it is.' : 'The file is not created.',
   }
@@ -62,14 +63,14 @@ export function editSubject({ tool_name, tool_input, cwd }: PermissionRequest): 
     const edit = editSchema.safeParse(tool_input).data
     if (!edit) return null
     const path = resolve(cwd, edit.file_path)
-    return subject(path, [diffEdit(path, edit)], ['file_path', 'old_string', 'new_string'])
+    return subject(path, cwd, [diffEdit(path, edit)], ['file_path', 'old_string', 'new_string'])
   }
   if (tool_name === 'Write') {
     const write = writeSchema.safeParse(tool_input).data
     if (!write) return null
     const path = resolve(cwd, write.file_path)
-    return subject(path, [diffWrite(path, write.content)], ['file_path', 'content'])
+    return subject(path, cwd, [diffWrite(path, write.content)], ['file_path', 'content'])
   }
   const notebook = notebookSchema.safeParse(tool_input).data
-  return notebook ? subject(resolve(cwd, notebook.notebook_path), [], ['notebook_path']) : null
+  return notebook ? subject(resolve(cwd, notebook.notebook_path), cwd, [], ['notebook_path']) : null
 }

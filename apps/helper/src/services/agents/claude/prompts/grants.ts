@@ -5,11 +5,10 @@ import { parseMcpName } from '../tools'
 import type { PermissionRequest } from './request'
 
 const DURATIONS = {
-  session: 'This lasts until the session ends.',
-  localSettings:
-    'This is saved in .claude/settings.local.json, for every later session in this project.',
-  projectSettings: 'This is saved in .claude/settings.json, for everyone who uses this project.',
-  userSettings: 'This is saved in your Claude Code settings, for every session in every project.',
+  session: 'until the session ends',
+  localSettings: 'in this project from now on (.claude/settings.local.json)',
+  projectSettings: 'for everyone in this project from now on (.claude/settings.json)',
+  userSettings: 'in every project from now on (your Claude Code settings)',
 }
 const destination = z.enum(['session', 'localSettings', 'projectSettings', 'userSettings'])
 const ruleSchema = z.object({ toolName: z.string(), ruleContent: z.optional(z.string()) })
@@ -35,18 +34,17 @@ export const ACCEPT_EDITS: Update = { type: 'setMode', mode: 'acceptEdits', dest
 const UNBOUNDED: Grant = { kind: 'unbounded' }
 const repeat = (action: Action): Grant => ({ kind: 'repeat', action })
 const writeAccess = (path: string) => repeat({ kind: 'access', path, mode: 'write' })
-const list = (parts: string[]) => parts.join(', or ')
+const list = (parts: string[]) => new Intl.ListFormat('en-GB').format(parts)
 
 function admitCommands(pattern = '*'): Admitted {
   const [start = '', ...rest] = pattern.split(/:?\*/)
   if (rest.length === 0) {
-    return { what: `the command “${start}”`, grant: repeat({ kind: 'command', command: start }) }
+    return { what: `“${start}”`, grant: repeat({ kind: 'command', command: start }) }
   }
   const prefix = start.trimEnd()
   const wholeWords = /^[^*]+[ :]\*/.test(pattern)
   const grant: Grant = wholeWords ? { kind: 'prefix', prefix } : UNBOUNDED
-  if (rest.join('')) return { what: `any command that matches “${pattern}”`, grant }
-  return { what: prefix ? `any command that starts with “${prefix}”` : 'any command', grant }
+  return { what: pattern === '*' ? 'any command' : `“${pattern.replace(/:\*$/, ' *')}”`, grant }
 }
 
 function admit({ toolName, ruleContent }: z.infer<typeof ruleSchema>): Admitted {
@@ -55,7 +53,7 @@ function admit({ toolName, ruleContent }: z.infer<typeof ruleSchema>): Admitted 
   const mcp = parseMcpName(toolName)
   if (mcp && !ruleContent) {
     const tool = mcp.tool ? `the tool ${mcp.tool}` : 'any tool'
-    return { what: `${tool} of ${mcp.server}, with any arguments`, grant: { kind: 'tool', ...mcp } }
+    return { what: `${tool} of ${mcp.server} with any arguments`, grant: { kind: 'tool', ...mcp } }
   }
   const host = ruleContent?.match(/^domain:([^*]+)$/)?.[1]
   if (toolName === 'WebFetch' && host) {
@@ -82,7 +80,7 @@ function describe(update: Update, root: string): Omit<StandingGrant, 'update'> |
       const admitted = update.rules.map(admit)
       return {
         label: "Allow and don't ask again",
-        scope: `Claude Code no longer asks about ${list(admitted.map(({ what }) => what))}.`,
+        scope: list(admitted.map(({ what }) => what)),
         grants: admitted.map(({ grant }) => grant),
       }
     }
@@ -92,15 +90,14 @@ function describe(update: Update, root: string): Omit<StandingGrant, 'update'> |
       if (folders.every((folder) => `${folder}/`.startsWith(`${root}/`))) return null
       return {
         label: 'Allow and add the folder',
-        scope: `Claude Code may read ${folders.join(' and ')} without asking, and change files there as freely as in the project.`,
+        scope: `${list(folders)} as a working folder, read without asking,`,
         grants: folders.map(writeAccess),
       }
     }
     case 'setMode':
       return {
         label: 'Allow and accept edits',
-        scope:
-          'Claude Code switches to accepting edits. In its working folders it no longer asks before it edits, creates, moves or deletes files, with commands such as mv and rm too.',
+        scope: 'edits, and commands such as mv and rm, in its working folders',
         grants: [writeAccess(root), { kind: 'prefix', prefix: 'rm' }],
       }
   }
@@ -112,6 +109,6 @@ export function standingGrants(request: PermissionRequest, suggestions: unknown[
     const update = updateSchema.safeParse(suggestion).data
     const grant = update && describe(update, request.session_root_dir ?? request.cwd)
     if (!update || !grant) return []
-    return [{ ...grant, scope: `${grant.scope} ${DURATIONS[update.destination]}`, update }]
+    return [{ ...grant, scope: `Allows ${grant.scope} ${DURATIONS[update.destination]}.`, update }]
   })
 }

@@ -3,7 +3,7 @@ import type { AgentHost, Closing } from '../../agent'
 import type { WaitingCall } from '../hook-server'
 import type { Call } from '../transcript/calls'
 import { cardFor, type Card } from './card'
-import type { Phase, Standing } from './judge'
+import { RECORD_LAG_MS, type Phase, type Standing } from './judge'
 import type { Trace } from './match-call'
 import type { PermissionRequest } from './request'
 
@@ -44,13 +44,16 @@ export class HeldPrompt implements Standing {
     const card = cardFor(request, { guarded })
     const memo = JSON.stringify(trace)
     this.host.promptOpened({ ...card.content, key, sessionId, openedAt: trace.openedAt, memo })
+    if (this.hook?.call !== call) this.release()
     this.hook = { call, request, card }
     this.guarded = guarded
     this.enter('held')
   }
 
-  markShown(): void {
+  noteDialog(): void {
     this.shown = true
+    // A dialog that outlasts the loss of its hook was not withdrawn with it.
+    if (this.phase === 'cut' && !this.hook) this.phase = 'yielded'
     // A dialog beside a waiting hook shows that this removal is an ordinary request after all.
     if (this.guarded && this.hook?.call.open) this.hold(this.hook.call, this.hook.request, false)
   }
@@ -74,9 +77,10 @@ export class HeldPrompt implements Standing {
     if (this.hook?.call === call) this.enter('cut')
   }
 
-  /** Comes a moment after the hang-up, which most often means a No whose record is on its way. */
+  /** Waits a moment after a hang-up, which most often means a No whose record is on its way. */
   reportHangUp(): void {
-    if (this.hook) this.host.promptOutOfReach(this.key, OUT_OF_REACH)
+    if (this.phase !== 'cut' || !this.hook || this.phaseAge < RECORD_LAG_MS) return
+    this.host.promptOutOfReach(this.key, OUT_OF_REACH)
     this.hook = null
   }
 
@@ -84,6 +88,7 @@ export class HeldPrompt implements Standing {
     // After a Yes at the keyboard, nothing else would ever end the hook.
     this.release()
     this.closed = true
+    this.phaseStart = performance.now()
     this.host.promptClosed(this.key, closing)
   }
 

@@ -10,7 +10,7 @@ export type Phase =
   /** The hook waits for the phone. */
   | 'held'
   | 'answered'
-  /** The helper released the hook, so that the dialog shows. */
+  /** The hook is gone, and the dialog belongs to the keyboard. */
   | 'yielded'
   /** The hook hung up, or belonged to the helper's last run. It may come back. */
   | 'cut'
@@ -25,7 +25,7 @@ export type Standing = {
   phaseAge: number
 }
 
-export type Desk = { status: Status['status']; sinceDialog: number }
+type Desk = { status: Status['status']; sinceDialog: number }
 
 /** What the status file alone proves about an open prompt, while the transcript says nothing. */
 export function judgeByStatus(prompt: Standing, desk: Desk): Closing | null {

@@ -1,5 +1,6 @@
 import type { AgentHost } from '../../agent'
 import { showsMenu, type Status } from '../status'
+import { RECORD_LAG_MS, SILENCE_MS } from './judge'
 
 const ASKS = new Map([
   ['permission prompt', 'Claude Code asks for permission.'],
@@ -22,8 +23,20 @@ export class OtherDialog {
     this.open = prompt
   }
 
-  show(status: Status): void {
-    if (this.open) return
+  /** `covered` means that a request's own card accounts for the dialog. */
+  review(
+    { status, plugin }: { status: Status; plugin: object | null },
+    { covered, quiet }: { covered: boolean; quiet: number },
+  ): void {
+    const waiting = status.status === 'waiting'
+    if (!waiting || this.open?.memo !== memoFor(status)) this.close()
+    if (covered) return this.close('The request now has a card of its own.')
+    const hookMayCome = plugin !== null && !showsMenu(status)
+    const due = quiet >= (hookMayCome ? SILENCE_MS : RECORD_LAG_MS)
+    if (waiting && due && !this.open) this.show(status)
+  }
+
+  private show(status: Status): void {
     this.open = { key: `${this.sessionId} dialog ${Date.now()}`, memo: memoFor(status) }
     this.host.promptOpened({
       key: this.open.key,
@@ -41,12 +54,8 @@ export class OtherDialog {
     })
   }
 
-  closeIfGone(status: Status): void {
-    if (status.status !== 'waiting' || this.open?.memo !== memoFor(status)) this.close()
-  }
-
   /** Nothing records who closed such a dialog, so nobody gets the credit. */
-  close(reason = 'The dialog closed on the computer.'): void {
+  private close(reason = 'The dialog closed on the computer.'): void {
     if (this.open) this.host.promptClosed(this.open.key, { by: 'agent', reason, outcome: null })
     this.open = null
   }

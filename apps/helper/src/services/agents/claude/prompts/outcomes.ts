@@ -16,8 +16,7 @@ export class Outcomes {
   followerFor({ subAgentTranscript: path, openedAt }: Trace): Follower {
     if (path === null) return this.mainFollower()
     const follower =
-      this.subAgents.get(path) ??
-      new Follower({ path, cwd: '', since: openedAt }, { onEntries: this.onEntries })
+      this.subAgents.get(path) ?? new Follower(path, openedAt, { onEntries: this.onEntries })
     this.subAgents.set(path, follower)
     return follower
   }

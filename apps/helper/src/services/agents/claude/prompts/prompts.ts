@@ -3,21 +3,23 @@ import type { Pane } from '../../../tmux/pane'
 import type { AgentHost } from '../../agent'
 import { parseJson } from '../files'
 import type { WaitingCall } from '../hook-server'
-import { showsMenu, showsPrompt, type Status } from '../status'
+import { showsPrompt, type Status } from '../status'
 import { fingerprint } from '../tools'
 import type { Follower } from '../transcript/follower'
 import { subAgentTranscript } from '../transcript/locate'
-import { waitForPerson } from './desk-watch'
+import { DeskWatch } from './desk-watch'
 import { HeldPrompt } from './held-prompt'
 import { hidesDialog, judgeByStatus, RECORD_LAG_MS, SILENCE_MS } from './judge'
+import { markShown } from './mark-shown'
 import { traceSchema, type Trace } from './match-call'
 import { OtherDialog } from './other-dialog'
 import { Outcomes } from './outcomes'
 import { mayBeGuardedRemoval, type PermissionRequest } from './request'
 
 const REVIEW_MS = 100
+const CORRECTION_PATIENCE_MS = 60_000
 
-export type Ask = {
+type Ask = {
   /** The hook's process id and the second in which it began, which it keeps when it calls again. */
   hook: { pid: number; since: number }
   request: PermissionRequest
@@ -36,7 +38,9 @@ export class Prompts {
   private readonly byKey = new Map<string, HeldPrompt>()
   private readonly outcomes: Outcomes
   private readonly otherDialog: OtherDialog
-  private deskWatch: AbortController | null = null
+  private readonly deskWatch = new DeskWatch(() =>
+    this.yieldToKeyboard('The prompt was given back to the computer.'),
+  )
   private timer: NodeJS.Timeout | undefined
   private lastNews = 0
   private lastDialog = 0
@@ -52,7 +56,12 @@ export class Prompts {
       () => this.review(),
     )
     this.otherDialog = new OtherDialog(host, session.id)
-    for (const { key, memo } of host.unsettled(session.id).prompts) {
+    const { prompts, unconfirmed } = host.unsettled(session.id)
+    for (const { key, memo } of unconfirmed) {
+      const trace = parseJson(traceSchema, memo)
+      if (trace) this.track(key, trace).closed = true
+    }
+    for (const { key, memo } of prompts) {
       const trace = parseJson(traceSchema, memo)
       if (trace) this.track(key, trace)
       else this.otherDialog.restore({ key, memo })
@@ -76,7 +85,7 @@ export class Prompts {
       this.track(key, {
         version: 1,
         tool,
-        fingerprint: fingerprint(tool, tool_input),
+        fingerprint: fingerprint(tool, tool_input, request.cwd),
         openedAt: Math.min(now, hook.since * 1000 + 999),
         subAgentTranscript: agent_id ? subAgentTranscript(transcript_path, agent_id) : null,
       })
@@ -113,7 +122,8 @@ export class Prompts {
     try {
       this.settle()
       if (this.open().length !== before) this.lastNews = performance.now()
-      this.coverOtherDialog()
+      const covered = this.open().some(({ shown }) => shown)
+      this.otherDialog.review(this.session, { covered, quiet: this.quiet })
       this.guardDesk()
     } catch (error) {
       logFault('following a Claude Code prompt', error)
@@ -129,7 +139,7 @@ export class Prompts {
   stop(): void {
     this.stopped = true
     clearTimeout(this.timer)
-    this.deskWatch?.abort()
+    this.deskWatch.stop()
     this.outcomes.keepOnly([])
   }
 
@@ -164,54 +174,23 @@ export class Prompts {
     this.wasWaiting = status === 'waiting'
 
     for (const { key } of this.outcomes.settle(this.all())) this.byKey.delete(key)
-    this.markShown()
+    markShown(this.open(), this.session.status, this.quiet)
     const desk = { status, sinceDialog: performance.now() - this.lastDialog }
     for (const prompt of this.all()) {
+      prompt.reportHangUp()
       const closing = prompt.closed ? null : judgeByStatus(prompt, desk)
       if (closing) prompt.close(closing)
-      else if (prompt.closed && status === 'idle' && this.quiet >= SILENCE_MS) {
+      else if (prompt.closed && status === 'idle' && prompt.phaseAge >= CORRECTION_PATIENCE_MS) {
         this.byKey.delete(prompt.key)
       }
     }
     this.outcomes.keepOnly(this.all())
   }
 
-  private markShown(): void {
-    const { status } = this.session
-    if (!showsPrompt(status)) return
-    const open = this.open()
-    for (const prompt of open) {
-      // The status doesn't say whose dialog shows, and most sub-agents have none beside their hook.
-      const inDoubt = prompt.fromSubAgent && ['held', 'answered'].includes(prompt.phase)
-      const cameWithIt = Math.abs(status.statusUpdatedAt - prompt.trace.openedAt) < RECORD_LAG_MS
-      if (inDoubt && !(open.length === 1 && cameWithIt)) prompt.shown = false
-      else if (this.quiet >= (inDoubt ? RECORD_LAG_MS : REVIEW_MS)) prompt.markShown()
-    }
-  }
-
-  private coverOtherDialog(): void {
-    const { status, plugin } = this.session
-    this.otherDialog.closeIfGone(status)
-    if (this.open().some(({ shown }) => shown)) {
-      return this.otherDialog.close('The request now has a card of its own.')
-    }
-    const hookMayCome = plugin !== null && !showsMenu(status)
-    const due = this.quiet >= (hookMayCome ? SILENCE_MS : RECORD_LAG_MS)
-    if (status.status === 'waiting' && due) this.otherDialog.show(status)
-  }
-
   private guardDesk(): void {
     const pane = this.session.plugin?.pane
-    if (!this.open().some(hidesDialog)) {
-      this.deskWatch?.abort()
-      this.deskWatch = null
-    } else if (!pane) {
-      this.yieldToKeyboard('Outside tmux, Claude Code shows this prompt only at the computer.')
-    } else if (!this.deskWatch) {
-      const { signal } = (this.deskWatch = new AbortController())
-      void waitForPerson(pane, signal).then(() => {
-        if (!signal.aborted) this.yieldToKeyboard('The prompt was given back to the computer.')
-      })
-    }
+    if (!this.open().some(hidesDialog)) this.deskWatch.stop()
+    else if (pane) this.deskWatch.start(pane)
+    else this.yieldToKeyboard('Outside tmux, Claude Code shows this prompt only at the computer.')
   }
 }

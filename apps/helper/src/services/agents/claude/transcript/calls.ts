@@ -1,15 +1,14 @@
 import type { AgentItem, Closing } from '../../agent'
 import type { ToolItem } from '../tools'
 import type { Entry } from './entries'
+import { STARTED } from './verdict'
 
 const MAX_FINISHED_CALLS = 200
 
-/** The start of a call proves that it was allowed. Only its result, which is final, says by whom. */
-export type Decision = { closing: Closing; at: number; final: boolean }
+/** Only a call's result is final. */
+type Decision = { closing: Closing; at: number; final: boolean }
 
 export type Call = { tool: string; fingerprint: string; item: ToolItem; decision: Decision | null }
-
-const STARTED: Closing = { by: 'unknown', outcome: 'allow' }
 
 /** A transcript's recent tool calls, and what became of each. */
 export class Calls {
@@ -45,7 +44,7 @@ export class Calls {
       case 'result': {
         const call = this.byId.get(entry.callId)
         if (!call) return []
-        // Esc on a running command is recorded like a No to its prompt.
+        // However a call that had begun was cut short, it had been allowed.
         const interrupted = call.decision?.closing === STARTED && entry.verdict.outcome !== 'allow'
         const closing = interrupted ? STARTED : entry.verdict
         call.decision = { closing, at: call.decision?.at ?? entry.at, final: true }

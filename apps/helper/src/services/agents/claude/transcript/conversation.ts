@@ -7,7 +7,7 @@ import { readFirstPrompt } from './item-text'
 
 const MAX_TITLE_LENGTH = 80
 
-type Source = { path: string; cwd: string; since: number; processStartedAt: number }
+type Source = { path: string; since: number; processStartedAt: number }
 type Listener = { onChange(items: AgentItem[]): void; onRewritten(): void }
 
 /** A session's main transcript, with the facts that the fleet shows of it. */
@@ -23,7 +23,7 @@ export class Conversation {
   private firstPrompt: string | null = null
 
   constructor(source: Source, { onChange, onRewritten }: Listener) {
-    this.follower = new Follower(source, {
+    this.follower = new Follower(source.path, source.since, {
       onEntries: (entries, items) => {
         entries.forEach((entry) => this.note(entry))
         this.follower.calls.abandon(source.processStartedAt)

@@ -4,7 +4,7 @@ import type { AgentItem, Closing } from '../../agent'
 import { PLUGIN_NAME } from '../places'
 import { fingerprint, nameCall, type ToolItem } from '../tools'
 import { blocksOf, plainText, type Block, type TranscriptRecord } from './record'
-import { verdictOf } from './verdict'
+import { verdictOf, wasDeclined } from './verdict'
 
 const MAX_NOTICE_LENGTH = 400
 
@@ -64,8 +64,9 @@ function fromUser(text: string, origin: TranscriptRecord['origin'], stamp: Stamp
   return [{ type: 'prompt', item, fromPhone }]
 }
 
-function fromAssistant(block: Block, record: TranscriptRecord, stamp: Stamp, cwd: string): Entry[] {
+function fromAssistant(block: Block, record: TranscriptRecord, stamp: Stamp): Entry[] {
   const { text, id: callId, name: tool, input = {} } = block
+  const { cwd = '/' } = record
   if (block.type === 'text' && text?.trim()) {
     if (record.isApiErrorMessage) return notice(text, stamp)
     return [{ type: 'remark', item: { kind: 'message', author: 'agent', text, ...stamp } }]
@@ -77,24 +78,24 @@ function fromAssistant(block: Block, record: TranscriptRecord, stamp: Stamp, cwd
     ...nameCall(tool, input, cwd),
     ...stamp,
   }
-  return [{ type: 'call', item, callId, tool, fingerprint: fingerprint(tool, input) }]
+  return [{ type: 'call', item, callId, tool, fingerprint: fingerprint(tool, input, cwd) }]
 }
 
 function fromResult(block: Block, record: TranscriptRecord, at: number): Entry[] {
   if (!block.tool_use_id) return []
-  const status = record.toolDenialKind ? 'declined' : block.is_error ? 'failed' : 'done'
+  const status = wasDeclined(record) ? 'declined' : block.is_error ? 'failed' : 'done'
   return [{ type: 'result', callId: block.tool_use_id, at, status, verdict: verdictOf(record) }]
 }
 
-/** Items are named `<recordId>:<index of their block>`. Paths inside `cwd` are shown relative. */
-export function entriesOf(record: TranscriptRecord, recordId: string, cwd: string): Entry[] {
+/** Items are named `<recordId>:<index of their block>`. */
+export function entriesOf(record: TranscriptRecord, recordId: string): Entry[] {
   const at = Date.parse(record.timestamp ?? '') || 0
   const stamp = (index = 0) => ({ id: `${recordId}:${index}`, at })
   const blocks = blocksOf(record)
 
   switch (record.type) {
     case 'assistant':
-      return blocks.flatMap((block, index) => fromAssistant(block, record, stamp(index), cwd))
+      return blocks.flatMap((block, index) => fromAssistant(block, record, stamp(index)))
     case 'user': {
       const results = blocks.flatMap((block) => fromResult(block, record, at))
       const hidden = record.isMeta || record.isCompactSummary || blocks.length === 0

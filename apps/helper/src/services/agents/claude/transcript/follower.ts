@@ -11,7 +11,7 @@ const MIN_RECALLED_ITEMS = 60
 const MAX_RECALLED_ITEMS = 5000
 const RECALL_SLACK_MS = 60_000
 
-export type Listener = {
+type Listener = {
   /** `items` is empty for what was written before the follower began. */
   onEntries(entries: Entry[], items: AgentItem[]): void
   onRewritten?(): void
@@ -31,11 +31,11 @@ export class Follower {
 
   /** The past is read at least as far back as the time `since`. */
   constructor(
-    { path, cwd, since }: { path: string; cwd: string; since: number },
+    path: string,
+    private readonly since: number,
     private listener: Listener | null,
-    private readonly recallUntil = since - RECALL_SLACK_MS,
   ) {
-    this.file = new TranscriptFile(path, cwd)
+    this.file = new TranscriptFile(path)
     this.unwatch = watchFolder(dirname(path), (name) => {
       if (name === null || name === basename(path)) void this.catchUp()
     })
@@ -90,7 +90,8 @@ export class Follower {
       const items = entries.flatMap((entry) => ('item' in entry ? [entry.item] : []))
       itemCount += items.length
       reached = items[0]?.at ?? reached
-      const wanted = reached < this.recallUntil ? MIN_RECALLED_ITEMS : MAX_RECALLED_ITEMS
+      const wanted =
+        reached < this.since - RECALL_SLACK_MS ? MIN_RECALLED_ITEMS : MAX_RECALLED_ITEMS
       if (itemCount >= wanted) break
     }
     const entries = newestFirst.reverse().flat()

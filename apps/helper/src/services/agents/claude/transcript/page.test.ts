@@ -26,7 +26,7 @@ function follow(content: string | null) {
   if (content !== null) write(content)
   const live = []
   const listener = { onEntries: (_entries, items) => live.push(...items), onRewritten: vi.fn() }
-  const follower = new Follower({ path, cwd: '/shop', since: Infinity }, listener)
+  const follower = new Follower(path, Infinity, listener)
   onTestFinished(() => {
     follower.stop()
     rmSync(folder, { recursive: true })

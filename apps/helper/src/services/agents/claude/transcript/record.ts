@@ -26,6 +26,7 @@ const recordSchema = z.object({
   type: z.string(),
   subtype: text,
   timestamp: text,
+  cwd: text,
   message: lenient(z.object({ content: z.union([z.array(blockSchema), z.string()]) })),
   content: text,
   origin: originSchema,
@@ -36,9 +37,10 @@ const recordSchema = z.object({
     z.object({ type: z.string(), prompt: lenient(plainContentSchema), origin: originSchema }),
   ),
   toolUseId: text,
-  permissionDecision: lenient(z.object({ decision: text, source: text })),
+  permissionDecision: lenient(z.object({ decision: text, source: text, reasonCode: text })),
   toolDenialKind: text,
   toolDenialByPerson: flag,
+  toolCallEnded: text,
   aiTitle: text,
 })
 export type TranscriptRecord = z.infer<typeof recordSchema>

@@ -7,7 +7,7 @@ import { parseRecord, type TranscriptRecord } from './record'
 const LONG_ROW_BYTES = 64 * 1024
 const MAX_LONG_ROWS = 200
 
-export type Row = { start: number; end: number; entries: Entry[] }
+type Row = { start: number; end: number; entries: Entry[] }
 
 /** Walks a transcript's records in either direction, between byte offsets. */
 export class TranscriptFile {
@@ -15,10 +15,7 @@ export class TranscriptFile {
   private readonly longRows = new Map<number, Row>()
   private readonly name: string
 
-  constructor(
-    readonly path: string,
-    private readonly cwd: string,
-  ) {
+  constructor(readonly path: string) {
     this.name = basename(path, '.jsonl')
   }
 
@@ -87,7 +84,7 @@ export class TranscriptFile {
 
   private toRow({ start, end, text }: Line): Row {
     const record = parseRecord(text)
-    const entries = record ? entriesOf(record, `${this.name}:${start}`, this.cwd) : []
+    const entries = record ? entriesOf(record, `${this.name}:${start}`) : []
     const row = { start, end, entries }
     if (end - start >= LONG_ROW_BYTES) {
       this.longRows.set(end, row)

@@ -9,6 +9,12 @@ test.each([
   ['a Yes', decided('accept', 'user_temporary'), 'keyboard', 'allow'],
   ['a No to a sub-agent', decided('reject', 'user_reject'), 'keyboard', 'deny'],
   ['Esc', { toolDenialKind: 'user-rejected', toolDenialByPerson: true }, 'keyboard', 'deny'],
+  [
+    'Esc on a running call',
+    { toolDenialKind: 'user-rejected', toolCallEnded: 'stopped_during_run' },
+    'unknown',
+    'allow',
+  ],
   ['a cancelled sibling', { toolDenialKind: 'user-rejected' }, 'agent', null],
   [
     'the end of auto mode’s countdown',
