@@ -33,7 +33,15 @@ const appLayer = (folder, ...forbidden) =>
   layer(`apps/mobile/src/${folder}`, DEVICE_LIBRARIES, ...forbidden)
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.rig/', '**/.cache/', '**/ios/', '**/android/', 'test-results/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.rig/',
+    '**/.cache/',
+    '**/ios/',
+    '**/android/',
+    'test-results/',
+    'apps/mobile/{build,vendor}/',
+  ]),
   js.configs.recommended,
   tseslint.configs.strict,
   { languageOptions: { globals: globals.node } },

@@ -6,7 +6,7 @@ import { useLinkBlock } from '../../hooks/use-link'
 import { statusOf, type Request } from '../../services/request'
 import { Banner } from '../ui'
 import { ChoiceButton } from './ChoiceButton'
-import { arrangeChoices, confirmRowIndex, toChoice } from './choices'
+import { arrangeChoices, confirmRowIndex, toChoice, type Choice } from './choices'
 import { ConfirmRow } from './ConfirmRow'
 import { useSteadiness } from './layout-shifts'
 import { NoteSheet } from './NoteSheet'
@@ -29,7 +29,10 @@ export function AnswerControls({ machineId, request, options, form }: Props) {
 
   const refusal = request.attempt.status === 'refused' ? request.attempt.message : null
   const problem = (stage.name === 'choosing' && stage.problem) || refusal
-  const off = blocked || !steady || stage.name !== 'choosing'
+  const isOff = ({ effect, input }: Choice) => {
+    const open = stage.name === 'choosing' || (stage.name === 'confirming' && effect === 'deny')
+    return blocked || !steady || !open || (input === 'replies' && !form.complete)
+  }
   return (
     <>
       {problem && <Banner tone="error" text={problem} />}
@@ -58,7 +61,7 @@ export function AnswerControls({ machineId, request, options, form }: Props) {
                   key={choice.id}
                   choice={choice}
                   among={choices}
-                  disabled={off || (choice.input === 'replies' && !form.complete)}
+                  disabled={isOff(choice)}
                   answering={answering}
                 />
               ))}

@@ -49,6 +49,7 @@ export function ChoiceButton({ choice, among, disabled, answering }: Props) {
       variant={leads || chosen ? 'primary' : 'secondary'}
       align={sentences ? 'start' : 'center'}
       compact={sentences}
+      icon={chosen && !sentences ? 'arrow-down' : undefined}
       // The chosen one keeps its colour, to show what "Confirm" would send.
       disabled={disabled && !chosen}
       accessibilityHint={choice.gesture === 'confirm' ? 'Asks you to confirm' : undefined}

@@ -21,9 +21,8 @@ export function arrangeChoices(choices: Choice[]): Choice[][] {
   return [...rows.slice(0, -2), [deny, denyWithNote]]
 }
 
-/** "Confirm" takes the place of another row, so a double tap's second touch can't land on it. */
+/** "Confirm" takes the next row's place, so a double tap's second touch can't land on it. */
 export function confirmRowIndex(rows: Choice[][], chosen: Choice): number {
-  const last = rows.length - 1
-  if (!rows[last]?.some(({ id }) => id === chosen.id)) return last
-  return last === 0 ? 1 : 0
+  const index = rows.findIndex((row) => row.some(({ id }) => id === chosen.id))
+  return index > 0 && index === rows.length - 1 ? index - 1 : index + 1
 }

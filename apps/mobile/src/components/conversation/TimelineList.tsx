@@ -15,6 +15,8 @@ import { useFollowing } from './use-following'
 import { useTimeline } from './use-timeline'
 
 const FROM_THE_END = { startRenderingFromBottom: true }
+// Fewer rows start from the top, where they leave no blank space above a tall card.
+const MANY_ROWS = 20
 const keyOf = (row: Row) => row.id
 const kindOf = (row: Row) => row.kind
 
@@ -56,7 +58,7 @@ export function TimelineList({ machineId, sessionId }: SessionIds) {
         keyExtractor={keyOf}
         getItemType={kindOf}
         renderItem={renderRow}
-        maintainVisibleContentPosition={FROM_THE_END}
+        maintainVisibleContentPosition={rows.length > MANY_ROWS ? FROM_THE_END : undefined}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         onStartReached={timeline.loadOlder}

@@ -34,7 +34,7 @@ function RowContent({ ids, row, actions }: Props) {
     case 'system':
       return (
         <Text variant="small" tone="soft" style={styles.system}>
-          {row.text} · <Age machineId={machineId} at={row.at} /> ago
+          {row.text.replace(/\.$/, '')} · <Age machineId={machineId} at={row.at} /> ago
         </Text>
       )
   }
