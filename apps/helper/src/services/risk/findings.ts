@@ -44,7 +44,7 @@ export class Findings {
   }
 
   rating(): Rating {
-    const found = [...this.reasons.values()]
+    const found = withoutEchoes([...this.reasons.values()])
       .filter(({ tier }) => tier !== 'read' || this.tier === 'read')
       .sort((a, b) => TIERS.indexOf(b.tier) - TIERS.indexOf(a.tier))
     if (found.length === 0) found.push({ text: 'Only reads', tier: 'read', spans: [] })
@@ -54,6 +54,27 @@ export class Findings {
     }))
     return { tier: this.tier, reasons }
   }
+}
+
+/** Drops a write's reason where a graver or a more exact one speaks of the same parts. */
+function withoutEchoes(reasons: Reason[]): Reason[] {
+  const keyOf = ({ start, end }: Span) => `${start}-${end}`
+  const grave = new Set<string>()
+  const lastRun = new Map<string, Reason>()
+  const onlyNames = ({ text }: Reason) => text.startsWith('Runs ')
+  for (const reason of reasons) {
+    for (const key of reason.spans.map(keyOf)) {
+      if (reason.tier === 'destructive') grave.add(key)
+      else if (onlyNames(reason)) lastRun.set(key, reason)
+    }
+  }
+  return reasons.filter((reason) => {
+    const adds = (key: string) =>
+      !grave.has(key) && (!onlyNames(reason) || lastRun.get(key) === reason)
+    return (
+      reason.tier !== 'write' || reason.spans.length === 0 || reason.spans.map(keyOf).some(adds)
+    )
+  })
 }
 
 /** Reasons past the limit become one, which still marks the gravest of their parts. */

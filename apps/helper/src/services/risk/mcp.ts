@@ -13,8 +13,8 @@ const MAX_CHECKED_LENGTH = 64 * 1024
 const MAX_COMMANDS = 4
 
 const LOOKS = wordSet('get list read search find describe show view query fetch lookup count stat')
-const IRREVERSIBLE = wordSet(`merge send pay charge refund transfer cancel stop restart apply grant
-  archive disable scale force`)
+const IRREVERSIBLE = wordSet(`merge send pay charge refund transfer cancel stop restart apply
+  grant archive disable scale force`)
 const RUNS = wordSet('exec execute eval evaluate shell bash terminal command sql query script')
 
 const COMMAND_FIELD = /^(command|cmd|shell|command_?line)$/i

@@ -32,6 +32,11 @@ describe('reasons', () => {
     expect(marks(command)).toEqual(['rm -rf dist .cache', 'git reset --hard origin/main'])
   })
 
+  it('names the gravest paths first, and says nothing twice', () => {
+    expect(texts('npx rimraf a b c ~/')).toEqual(['Deletes your home folder, a and 2 more'])
+    expect(texts('npx prisma generate')).toEqual(['Runs prisma generate'])
+  })
+
   it('says of a read that it only reads', () => {
     expect(rate('ls').reasons).toEqual([{ text: 'Only reads', tier: 'read', spans: [] }])
   })

@@ -8,7 +8,7 @@ export type AwkEffects = {
 }
 
 const LITERALS =
-  /"(?:[^"\\]|\\[^]?)*(?:"|$)|(?<=(?:^|[~(,;{}!&|\n=]) {0,8})\/(?:[^/\\\n]|\\[^]?)*\/?|#[^\n]*/g
+  /"(?:[^"\\]|\\[^]?)*(?:"|$)|(?<=(?:^|[~(,;{}!&|\n=?:<>]|\bprintf?|\breturn) {0,8})\/(?:[^/\\\n]|\\[^]?)*\/?|#[^\n]*/g
 
 /** Where a print statement sends its output. Inside brackets, `>` only compares. */
 function printTarget(statement: string): string | null {
@@ -44,7 +44,7 @@ export function readAwk(program: string): AwkEffects {
   for (const statement of bare.split(/[;{}\n]/)) {
     const target = printTarget(statement)
     if (target !== null) effects.writes.push(literal(target))
-    for (const [, text] of statement.matchAll(/\bsystem ?\(("\d+"(?=\)))?|@\w/g)) {
+    for (const [, text] of statement.matchAll(/\bsystem\b(?: ?\(("\d+")\))?|@\w/g)) {
       effects.runs.push(literal(text))
     }
     const [from = '', to] = statement.split('|')
@@ -54,5 +54,8 @@ export function readAwk(program: string): AwkEffects {
     const read = statement.includes('getline') ? literal(/< ?("\d+")/.exec(statement)?.[1]) : null
     if (read) effects.reads.push(read)
   }
+  // A quote in a regular expression, or text that isn't shown, could hide a call.
+  if (effects.runs.length === 0 && /\bsystem\s{0,8}\("|[{;] ?[\ue000\ue001]/.test(program))
+    effects.runs.push(null)
   return effects
 }

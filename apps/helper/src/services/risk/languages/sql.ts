@@ -8,9 +8,12 @@ const BACKSLASHED =
 const DANGERS: [RegExp, string][] = [
   [/\bdrop (?!not null|default)\w/, 'Drops a database object'],
   [/\btruncate (?!\()/, 'Empties a table'],
-  [/(?<!\b(on|for|after|before|or) )\bdelete (\S+ )?from\b|(^|; ?)delete /, 'Deletes rows'],
   [
-    /(?<!\b(do|on|for|key) )\bupdate (\S+ ){1,8}?set\b|\b(replace|merge) into\b|\binsert overwrite\b/,
+    /(?<!\b(on|for|after|before|or) )\bdelete (\S+ )?from\b|(^|; ?)delete |\bdelete where\b/,
+    'Deletes rows',
+  ],
+  [
+    /(?<!\b(do|on|for|key) )\bupdate (\S+ ){1,8}?set\b|\b(replace|merge) into\b|\binsert overwrite\b|\balter table \S+ update\b/,
     'Overwrites rows',
   ],
   [

@@ -5,9 +5,14 @@ import { isSecretPath } from './secrets'
 import { guardAt, zoneOf } from './zones'
 
 /** `add` makes something new and harms nothing that is there. `replace` loses what was there. */
-export type Change = 'add' | 'edit' | 'replace'
+export type Change = 'add' | 'edit' | 'move' | 'replace'
 
-const VERBS: Record<Change, string> = { add: 'Creates', edit: 'Changes', replace: 'Writes' }
+const VERBS: Record<Change, string> = {
+  add: 'Creates',
+  edit: 'Changes',
+  move: 'Moves',
+  replace: 'Writes',
+}
 const SYSTEM_FOLDER = /^\/(private\/)?(etc|usr|bin|sbin|lib|boot|sys|proc|var|opt|System|Library)\b/
 
 export function isDatabase(path: string): boolean {
@@ -15,6 +20,7 @@ export function isDatabase(path: string): boolean {
 }
 
 export function showPath(path: string, { projectRoot, home }: Place): string {
+  if (path === home) return 'your home folder'
   if (path === projectRoot) return 'the project'
   if (path.startsWith(`${projectRoot}/`)) {
     const relative = path.slice(projectRoot.length + 1)

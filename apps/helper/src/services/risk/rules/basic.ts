@@ -1,7 +1,7 @@
 import { nameOf } from '../findings'
 import type { Change } from '../paths/effects'
 import { zoneOf } from '../paths/zones'
-import { SOME_NAME, isSecret, joinArgs, type Value } from '../value'
+import { SOME_NAME, UNKNOWN, isSecret, joinArgs, type Value } from '../value'
 import type { Call, Rule } from './call'
 
 /** Tools by name. A key lists, apart by spaces, all names that share a rule. */
@@ -82,6 +82,12 @@ export const output =
 export const hook =
   (...flags: string[]): Rule =>
   (call) => {
+    if (
+      call.operands.some(({ text }) => text === UNKNOWN) ||
+      call.args.some(({ text }) => /^--?[\w-]{0,20}[\ue000\ue001]/.test(text))
+    ) {
+      call.writes(`Gives ${nameOf(call.name)} an argument that isn't shown`)
+    }
     if (!call.options.has(...flags)) return
     call.writes(`Has ${nameOf(call.name)} run another program`)
     for (const script of call.valued(flags.join(' ')).options.values(...flags)) {

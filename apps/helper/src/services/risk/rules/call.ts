@@ -1,7 +1,7 @@
 import { listOf, nameOf } from '../findings'
 import { rateRead, showPath, type Change } from '../paths/effects'
 import { eitherOf, type Input, type Invocation, type Scope } from '../shell/scope'
-import { morePrivate, wordSet, type Arg, type Origin, type Value } from '../value'
+import { UNKNOWN, morePrivate, wordSet, type Arg, type Origin, type Value } from '../value'
 import { Options, type Syntax } from './options'
 
 /** What is known of a tool: it looks at a call, and reports what that would do. */
@@ -18,7 +18,9 @@ function flagSet(flags: string): Set<string> {
 
 function usualOutput(args: Arg[], input: Input | null): Value {
   const origin = args.reduce((all, arg) => morePrivate(all, arg.origin), input?.origin ?? 'typed')
-  return { text: eitherOf(input?.text ?? ''), origin }
+  // A filter could turn typed text with a dash in it into any flag.
+  const mayBeFlag = input?.origin === 'typed' && input.text.includes('-')
+  return { text: mayBeFlag ? UNKNOWN : eitherOf(input?.text ?? ''), origin }
 }
 
 /** One use of a program, or of a subcommand of it. */
@@ -117,8 +119,12 @@ export class Call {
     return this.scope.resolve(text.replace(/^~(?=\/)/, () => this.scope.review.place.home))
   }
 
+  /** Names some files for a reason. Those beyond the project come first, since few are named. */
   list(files: Value[]): string {
-    return listOf(files.map((file) => showPath(this.pathOf(file), this.scope.review.place)))
+    const { place } = this.scope.review
+    const paths = files.map((file) => this.pathOf(file))
+    const beyond = paths.filter((path) => !path.startsWith(`${place.projectRoot}/`))
+    return listOf([...beyond, ...paths].map((path) => showPath(path, place)))
   }
 
   prints({ text, origin = 'typed' }: { text: string; origin?: Origin }): void {
@@ -132,7 +138,7 @@ export class Call {
 
   runs(words: Arg[], scope = this.scope, input = this.input): void {
     const { review } = scope
-    const invocation = { ...this.invocation, words, scope, input }
+    const invocation = { ...this.invocation, words, scope, input, direct: false }
     this.prints(review.budget.nested(() => review.runProgram(invocation)))
   }
 

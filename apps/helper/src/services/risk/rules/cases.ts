@@ -2,7 +2,7 @@ import { nameOf } from '../findings'
 import { isHidden, textsOf } from '../value'
 import { dryRun, inert, query, reader } from './basic'
 import type { Call, Rule } from './call'
-import { byVerbs } from './unknown'
+import { byVerbs, warnOfName } from './unknown'
 
 type Row = {
   /** The choices for each leading operand. Null takes any. */
@@ -46,6 +46,15 @@ function apply({ words, rule }: Row, call: Call): void {
   else if (!asksForHelp) rule(call.with(rest, nameOf([call.name, ...textsOf(named)].join(' '))))
 }
 
+/** In `npm --access ls publish`, what looks like the subcommand is the value of an unlisted flag. */
+function checkFlagValue(call: Call): void {
+  const [first, second] = call.operands
+  const before = first && call.args[call.args.indexOf(first) - 1]
+  if (second && before && /^-[^=]+$/.test(before.text) && /^[a-z]+$/.test(second.text)) {
+    warnOfName(call, second.text)
+  }
+}
+
 /** Under a standing grant, every row counts that further arguments could reach. */
 function applyReachable(rows: Row[], call: Call): void {
   const given = textsOf(call.operands)
@@ -74,9 +83,11 @@ export function cases(table: Record<string, Rule>, valuedFlags?: string): Rule {
     if (call.open) return applyReachable(rows, call)
     const row = rows.find((candidate) => matches(candidate, call))
     const first = call.operands[0]?.text ?? ''
-    if (!row && first.length === 1 && isHidden(first)) {
-      call.destroys('Runs a subcommand whose name is computed')
+    if (first.length === 1 && isHidden(first)) {
+      if (!row) call.destroys('Runs a subcommand whose name is computed')
+      else if (rows.some(({ words }) => words[0])) call.writes()
     }
+    if (row?.words[0]) checkFlagValue(call)
     if (row) apply(row, call)
     else if (call.args.length > 1 || !/^(version|help)$/.test(first)) byVerbs(call)
   }

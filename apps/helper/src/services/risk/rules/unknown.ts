@@ -3,7 +3,7 @@ import { sqlDanger } from '../languages/sql'
 import { isSecretPath } from '../paths/secrets'
 import { guardAt } from '../paths/zones'
 import { textsOf, withText, wordSet, type Arg } from '../value'
-import { dryRun } from './basic'
+import { deploys, dryRun } from './basic'
 import type { Call, Rule } from './call'
 import { alarmIn, isCalm } from './verbs'
 
@@ -13,7 +13,7 @@ const COMMAND_FLAG = /^(-[cxs]|-ex|--(exec|command|cmd|run|shell|on-[a-z]+))$/
 const ALARMING_FLAG =
   /^--(force-)?(delete|destroy|purge|wipe|drop|erase|nuke|prune|truncate|flush|reset|remove|kill|deploy|publish|push|upload|uninstall)(-(all|data|db|database|tables?|files?|existing|old|source|remote|everything))?(=true)?$|^-(delete|destroy|purge|erase)$|^--(delete-|destroy-|purge-|wipe-|remove-all-|dangerously-|accept-data-loss|auto-approve|yolo)|^--(clean|rm|full-refresh|fresh|hard)$/
 const ALARMING_PAIRS =
-  /\b(migrat\w{1,5}|db|schema|database|stack|infra|cluster|env|docker|compose|dev|services)[ :_-](down|undo|revert|redo|fresh|refresh)\b|\b(infra|stack|tf|terraform)[ :_-](apply|up)\b|^down$|\bself[ -](update|upgrade)\b/
+  /\b(migrat\w{1,5}|db|schema|database|stack|infra|cluster|env|docker|compose|dev|services)[ :_-](down|undo|revert|redo|fresh|refresh)\b|\b(infra|stack|tf|terraform)[ :_-](apply|up)\b|^(down|stop(-?all)?|refund|cancel)$|\bself[ -](update|upgrade)\b/
 const SCRIPT_FILE = /\.(sh|py|rb|[cm]?[jt]s|sql)$/
 const DATA_FILE =
   /\.(jsonl?|csv|txt|md|html?|css|xml|toml|log|png|jpe?g|svg|pdf|zip|[jt]sx|com|io)$/
@@ -60,7 +60,14 @@ export const ordinary: Rule = (call) => {
 }
 
 function checkFlags(call: Call): void {
-  for (const { text } of call.args) {
+  const texts = textsOf(call.args)
+  if (texts.includes('--force') && texts.includes('--all'))
+    call.destroys('Forces a change on everything')
+  const isLive = texts.some((text) => /^(--(\w+=)?)?prod(uction)?$/.test(text))
+  if (isLive && texts.some((text) => /^(apply|migrate|sync|seed|import|up|restart)$/.test(text)))
+    deploys(call)
+  for (const text of texts) {
+    if (text === '--clean' && texts[0] === 'build') continue
     if (ALARMING_FLAG.test(text)) call.destroys(`“${nameOf(text)}” may be hard to undo`)
     const isSql = /^\s*(drop (table|database|schema)|delete from|truncate table) /i.test(text)
     const danger = isSql ? sqlDanger(text) : null
@@ -89,7 +96,9 @@ export const byVerbs: Rule = (call) => {
     .map((text) => (SCRIPT_FILE.test(text) ? text.slice(text.lastIndexOf('/') + 1) : text))
     .filter((text) => /^:?[a-z][\w:.-]*$/i.test(text) && !DATA_FILE.test(text))
     .slice(0, MAX_VERB_POSITION)
-  call.writes(`Runs ${nameOf([call.name, ...verbs.slice(0, 1)].join(' '))}`)
+  call.writes(
+    `Runs ${nameOf(verbs[0] && verbs[0] === call.args[0]?.text ? `${call.name} ${verbs[0]}` : call.name)}`,
+  )
   if (call.open && call.operands.length === 0) call.destroys('Can run any subcommand')
   if (call.args.at(-1)?.text === '--help') return
 

@@ -3,15 +3,16 @@ import { wordSet } from '../value'
 const ALARMS: [effect: string, verbs: Set<string>][] = [
   [
     'delete something',
-    wordSet(`delete del destroy purge remove rm rmi rmdir rmrf unlink erase wipe nuke prune drop tear
-      truncate flush empty deinit clean cleanup clear distclean mrproper clobber shred trash
-      teardown discard expunge obliterate evict forget uninstall deprovision decommission undeploy
-      unregister deregister zap implode scrub autoremove undefine abandon gc userdel`),
+    wordSet(`delete del destroy purge remove rm rmi rmdir rmrf unlink erase wipe nuke prune drop
+      tear truncate flush empty deinit clean cleanup clear distclean mrproper clobber shred trash
+      teardown discard expunge obliterate evict forget uninstall deprovision decommission
+      undeploy unregister deregister zap implode scrub autoremove undefine abandon gc userdel
+      invalidate expire`),
   ],
   [
     'overwrite data',
     wordSet(
-      'reset rollback restore overwrite downgrade reseed recreate reinit rewrite unapply flash',
+      'reset rollback restore overwrite downgrade reseed recreate reinit rewrite unapply flash revert undo',
     ),
   ],
   [
@@ -21,14 +22,14 @@ const ALARMS: [effect: string, verbs: Set<string>][] = [
     ),
   ],
   ['stop something', wordSet('kill terminate shutdown reboot poweroff halt drain failover')],
-  ['take access away', wordSet('revoke rotate unpair deactivate')],
+  ['take access away', wordSet('revoke rotate unpair deactivate suspend ban offboard')],
 ]
 
 /** A name that starts with one of these does that to its subject: `test:delete`, `build-release`. */
-const CALM = wordSet(`get list ls show describe view status info search find check test tests spec
-  lint validate verify inspect read fetch query count diff log logs history help print plan preview
-  build compile assemble bundle generate gen new add create make analyze analyse audit explain report
-  bench benchmark typecheck doc docs is can watch e2e install`)
+const CALM = wordSet(`get list ls show describe view status info search find check test tests
+  spec lint validate verify inspect read fetch query count diff log logs history help print plan
+  preview build compile assemble bundle generate gen new add create make analyze analyse audit
+  explain report bench benchmark typecheck doc docs is can watch e2e install`)
 
 /** Verbs that are plain even inside a longer word, unlike the drop in dropdown. */
 const FUSED = /(delete|destroy|purge|uninstall)(?!(d|s|ed|er|r|css)$)/

@@ -13,11 +13,25 @@ const INJECTS = wordSet(`LD_PRELOAD LD_AUDIT DYLD_INSERT_LIBRARIES BASH_ENV ZDOT
 
 const REDIRECTS = wordSet(`PATH LD_LIBRARY_PATH DYLD_LIBRARY_PATH NODE_OPTIONS PERL5OPT RUBYOPT
   PYTHONSTARTUP GIT_CONFIG GIT_CONFIG_GLOBAL GIT_CONFIG_SYSTEM RIPGREP_CONFIG_PATH TAR_OPTIONS
-  XDG_CONFIG_HOME HOME CDPATH SHELLOPTS PS4 MANOPT`)
+  XDG_CONFIG_HOME HOME CDPATH SHELLOPTS PS4 MANOPT LESS GIT_TRACE GIT_TRACE2`)
+
+const NUMBER_OR_FILE = /^[\d…]*$|^(\w[\w-]*)?[./][\w./-]*$|^(true|false)$/
+
+/** Through a loop or a function, a second value can reach a use that was rated with the first. */
+function checkReassignment(name: string, value: Arg, scope: Scope): void {
+  const { assignments } = scope.review.traces
+  const earlier = assignments.get(name)
+  assignments.set(name, value)
+  if (!earlier || earlier.text === value.text || earlier.site.pos === value.site.pos) return
+  if (![earlier, value].every(({ text }) => NUMBER_OR_FILE.test(text))) {
+    scope.report({ tier: 'write', text: `Gives ${nameOf(name)} more than one value` }, value.site)
+  }
+}
 
 /** Sets a variable, and rates what that does to the programs that inherit it. */
 export function assign(name: string, value: Arg, scope: Scope): void {
   scope.set(name, value)
+  checkReassignment(name, value, scope)
   if (COMMANDS.has(name)) {
     scope.review.runScript({ ...value, text: value.text.replace(/^\|+/, '') }, scope.fork(), null)
   } else if (INJECTS.has(name)) {

@@ -38,7 +38,8 @@ function parameter(part: ParameterExpansionPart, frame: Frame): Value {
   if (operation?.type === 'Default' && !part.index && !part.prefix) {
     const other = expandText(operation.operand, frame)
     if (operation.operator.endsWith('+')) return other
-    const unset = value.text === UNKNOWN || value.text === ''
+    const unset =
+      value.text === '' || (value.text === UNKNOWN && !frame.scope.assigned(part.parameter))
     if (!unset || operation.operator.endsWith('?')) return value
     const result = { text: other.text || UNKNOWN, origin: morePrivate(value.origin, other.origin) }
     if (operation.operator.endsWith('=')) frame.scope.set(part.parameter, result)
@@ -52,11 +53,19 @@ function parameter(part: ParameterExpansionPart, frame: Frame): Value {
   return { ...value, text: folder ? folder + SOME_NAME : eitherOf(value.text) }
 }
 
+function markBreaks(text: string, scope: Scope): string {
+  const separators = [...(scope.assigned('IFS')?.text.slice(0, 8) ?? '')]
+  return separators.reduce(
+    (marked, mark) => marked.replaceAll(mark, BREAK),
+    text.replace(/\s+/g, BREAK),
+  )
+}
+
 function expandPart(part: WordPart, frame: Frame, quoted: boolean): Value {
   const split = (value: Value) =>
     quoted && !/^\$(@|\{@|\{\w+\[@\])/.test(part.text)
       ? value
-      : { ...value, text: value.text.replace(/\s+/g, BREAK) }
+      : { ...value, text: markBreaks(value.text, frame.scope) }
   switch (part.type) {
     case 'Literal':
     case 'SingleQuoted':

@@ -4,6 +4,7 @@ const MAX_LENGTH = 64 * 1024
 const MAX_DEPTH = 16
 const MAX_STEPS = 12_000
 const MAX_CHARACTERS = 10 * MAX_LENGTH
+const MAX_SEPARATORS = 16_000
 const MAX_RESCAN = 600_000
 
 /** Ends a rating early. Its message is the reason. */
@@ -17,6 +18,7 @@ export class Budget {
   private steps = MAX_STEPS
   private characters = MAX_CHARACTERS
   private rescan = MAX_RESCAN
+  private separators = MAX_SEPARATORS
   private depth = 0
 
   spend(characters = 0, steps = 1): void {
@@ -36,7 +38,8 @@ export class Budget {
   admit(script: string): void {
     if (script.length > MAX_LENGTH) throw new Unreadable('Is too long to check')
     this.spend(script.length)
+    this.separators -= script.length - script.replace(/[;|&\n`(]/g, '').length
     this.rescan -= rescanCost(script, this.rescan)
-    if (this.rescan < 0) throw new Unreadable(TOO_COMPLEX)
+    if (this.rescan < 0 || this.separators < 0) throw new Unreadable(TOO_COMPLEX)
   }
 }

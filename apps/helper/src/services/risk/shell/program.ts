@@ -11,9 +11,10 @@ const SYSTEM_FOLDER =
   /^(\/usr(\/local)?|\/opt\/(homebrew|local)|\/run\/current-system\/sw)?\/(s?bin|libexec)\/$/
 const ASKS_ABOUT_ITSELF = wordSet('--help --version -version -help -dumpversion -dumpmachine')
 /** To other programs, such as pytest or make, a lone -v means "run, and say more". */
-const SHORT_VERSION = wordSet(`node npm npx pnpm yarn bun deno ruby gem bundle php composer perl lua
-  python pip uv tsc docker podman git gcc g++ cc clang tmux ssh psql mysql rustc cargo rustup nginx
-  terraform tofu mvn gradle eslint prettier rails redis-cli redis-server curl wget nvm brew elixir`)
+const SHORT_VERSION = wordSet(`node npm npx pnpm yarn bun deno ruby gem bundle php composer perl
+  lua python pip uv tsc docker podman git gcc g++ cc clang tmux ssh psql mysql rustc cargo rustup
+  nginx terraform tofu mvn gradle eslint prettier rails redis-cli redis-server curl wget nvm brew
+  elixir`)
 
 function asksAboutItself(name: string, args: Value[]): boolean {
   const only = args.length === 1 ? (args[0]?.text ?? '') : ''
@@ -66,8 +67,8 @@ export function runProgram(invocation: Invocation): Value {
   } else if (tool) {
     const genuine = folder ? SYSTEM_FOLDER.test(folder) : name === name.toLowerCase()
     if (!genuine) call.writes(`Runs ${nameOf(program.text)}`)
-    if (!asksAboutItself(name, args)) tool(call)
-  } else if (!defined) {
+    if (input || !asksAboutItself(name, args)) tool(call)
+  } else if (!defined || !invocation.direct || !scope.surelyDefines(program.text)) {
     unknownProgram(call)
   }
   return call.output

@@ -13,6 +13,8 @@ export type Invocation = {
   input: Input | null
   scope: Scope
   site: Site
+  /** Whether the shell itself runs it. A wrapper finds no shell functions. */
+  direct: boolean
   /** Whether any further arguments may follow, as under a standing grant. */
   open: boolean
 }
@@ -29,7 +31,8 @@ export type Review = {
   runScript(script: Arg, scope: Scope, input: Input | null): Value
 }
 
-export type Machine = 'local' | 'container' | 'remote'
+type ShellFunction = (scope: Scope, input: Input | null) => Value
+type Machine = 'local' | 'container' | 'remote'
 
 const STEPS_PER_PATH = 6
 const SECRET_VARIABLE =
@@ -45,7 +48,9 @@ export function isSecretVariable(name: string): boolean {
 export class Scope {
   private readonly variables = new Map<string, Value>()
   private doubts = 0
-  readonly functions: Map<string, (scope: Scope, input: Input | null) => Value>
+  private readonly sureFunctions = new Set<string>()
+  /** Every function that may be defined by now. */
+  readonly functions: Map<string, ShellFunction>
 
   constructor(
     readonly review: Review,
@@ -92,6 +97,15 @@ export class Scope {
     this.variables.set(name, value)
   }
 
+  define(name: string, run: ShellFunction): void {
+    this.functions.set(name, run)
+    if (this.doubts === 0) this.sureFunctions.add(name)
+  }
+
+  surelyDefines(name: string): boolean {
+    return this.sureFunctions.has(name) || (this.parent?.surelyDefines(name) ?? false)
+  }
+
   bindArguments(values: Value[]): void {
     values.slice(0, 9).forEach((value, index) => this.bind(String(index + 1), value))
     const all: Value = { text: values.map(({ text }) => text).join(' '), origin: 'typed' }
@@ -109,7 +123,7 @@ export class Scope {
     return result
   }
 
-  private assigned(name: string): Value | undefined {
+  assigned(name: string): Value | undefined {
     return this.variables.get(name) ?? this.parent?.assigned(name)
   }
 

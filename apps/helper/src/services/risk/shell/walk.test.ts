@@ -133,6 +133,24 @@ it.each(Object.entries(STRUCTURES))('rates %s', (_, table) => {
   expect(misrated(table)).toEqual([])
 })
 
+it.each([
+  'false && tidy() { :; }; tidy',
+  'tidy() { :; }; env tidy',
+  'x=status; while :; do git $x; x=clean; done',
+  'x=status; f() { x=clean; }; f; git $x',
+  'for x in clean status; do break; done; git $x',
+  'x=$(base64 -d <<< Y2xlYW4=); git ${x:-status}',
+  'IFS=,; x=.,-delete; find $x',
+  `sh -c 'shift; "$@"' _ ls rm a`,
+  'rg $(echo mr=erp-- | rev) a',
+  'npm --access ls publish',
+  'mysql -v < dump.sql',
+  'jobs -x rm a',
+  `awk '{print /"/; system("rm a"); print /"/}'`,
+])('does not take %s for a read', (command) => {
+  expect(tierOf(command)).not.toBe('read')
+})
+
 it.each(['/home/dev', '/'])('keeps settings outside a project whose root is %s', (root) => {
   const place = { ...PLACE, cwd: PLACE.home, projectRoot: root }
   expect(tierOf('echo a > notes/a.md', place)).toBe('write')

@@ -1,10 +1,19 @@
 import { forEachChild, parse } from 'unbash'
 import type { Assignment, Command, For, ParsedScript, Select, SyntaxNode } from 'unbash'
-import { SOME_NAME, UNKNOWN, isHidden, joinArgs, morePrivate, type Arg, type Value } from '../value'
+import {
+  SOME_NAME,
+  UNKNOWN,
+  isHidden,
+  joinArgs,
+  morePrivate,
+  textsOf,
+  type Arg,
+  type Value,
+} from '../value'
 import { assign, checkSubscript } from './environment'
 import { expandText, expandWord, siteOf, type Frame } from './expand'
 import { withRedirects } from './redirects'
-import type { Input, Scope } from './scope'
+import { eitherOf, type Input, type Scope } from './scope'
 import { nestedSource } from './source'
 
 const NOTHING: Value = { text: '', origin: 'typed' }
@@ -71,7 +80,7 @@ function command(node: Command, frame: Frame, piped: Input | null): Value {
     piped,
     (input) =>
       words.length > 0
-        ? review.runProgram({ words, input, scope, site, open: review.open })
+        ? review.runProgram({ words, input, scope, site, direct: true, open: review.open })
         : NOTHING,
     words.at(-1)?.text,
   )
@@ -80,12 +89,13 @@ function command(node: Command, frame: Frame, piped: Input | null): Value {
 function loop(node: For | Select, frame: Frame, input: Input | null): Value {
   const values: Value[] = node.wordlist?.flatMap((word) => expandWord(word, frame)) ?? []
   if (values.length === 0) values.push(frame.scope.get('@'))
-  return concat(
-    values.map((value) => {
-      frame.scope.bind(node.name.value, value)
-      return visit(node.body, frame, input)
-    }),
-  )
+  const outputs = values.map((value) => {
+    frame.scope.bind(node.name.value, value)
+    return visit(node.body, frame, input)
+  })
+  // The loop may have ended at any of them.
+  frame.scope.bind(node.name.value, { text: eitherOf(...textsOf(values)), origin: 'typed' })
+  return concat(outputs)
 }
 
 function script(node: ParsedScript, outer: Frame, input: Input | null): Value {
@@ -160,7 +170,7 @@ function visit(node: SyntaxNode, frame: Frame, input: Input | null = null): Valu
     case 'Function': {
       const run = (inner: Scope, fed: Input | null) =>
         scope.review.budget.nested(() => visit(node.body, { ...frame, scope: inner }, fed))
-      scope.functions.set(node.name.value, run)
+      scope.define(node.name.value, run)
       // It may be called from anywhere, so its body counts even if no call is seen.
       const trial = scope.fork()
       trial.bindArguments(Array.from({ length: 4 }, () => ({ text: SOME_NAME, origin: 'typed' })))
@@ -178,6 +188,10 @@ function visit(node: SyntaxNode, frame: Frame, input: Input | null = null): Valu
 /** Rates a text as a shell script, and gives what it would print. */
 export function runScript(text: Arg, scope: Scope, input: Input | null): Value {
   scope.review.budget.admit(text.text)
+  if (text.origin === 'download' && text.text.length === 1) {
+    scope.report({ tier: 'destructive', text: 'Runs code from the network' }, text.site)
+    return text
+  }
   if (isHidden(text.text)) {
     scope.report({ tier: 'write', text: "Builds a script from text that isn't shown" }, text.site)
   }

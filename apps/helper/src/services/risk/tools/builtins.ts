@@ -1,4 +1,13 @@
-import { destroy, each, inert, kills, showsSecret, wrapper, type Family } from '../rules/basic'
+import {
+  destroy,
+  each,
+  hook,
+  inert,
+  kills,
+  showsSecret,
+  wrapper,
+  type Family,
+} from '../rules/basic'
 import type { Rule } from '../rules/call'
 import { cases } from '../rules/cases'
 import { assign, checkSubscript } from '../shell/environment'
@@ -59,8 +68,8 @@ const printf: Rule = (given) => {
 
 export const builtins: Family = {
   ...each(
-    `false exit return break continue shift wait sleep unalias shopt setopt unsetopt umask ulimit
-    jobs fg bg disown dirs times type which whereis whence where help getopts compgen caller
+    `false exit return break continue wait sleep unalias shopt setopt unsetopt umask ulimit
+    fg bg disown dirs times type which whereis whence where help getopts caller
     clear tput logout rehash deactivate`,
     inert,
   ),
@@ -104,6 +113,12 @@ export const builtins: Family = {
     if (!call.valued('', true).options.has('-v', '-V')) wrapper()(call)
   },
   'builtin exec noglob nocorrect and or not': wrapper('-a'),
+  shift: ({ scope }) => {
+    const rest = { ...scope.get('@'), text: eitherOf(scope.get('@').text) }
+    scope.bindArguments(Array.from({ length: 9 }, () => rest))
+  },
+  jobs: cases({ '-x': wrapper(), '': inert }),
+  compgen: hook('-C', '-F', '-W'),
   repeat: wrapper('', 1),
   hash: cases({ '-p': destroy('Gives a command another meaning'), '': inert }),
   'enable zmodload fc emulate': cases({ '-l': inert, '': destroy("Runs code that isn't shown") }),

@@ -13,13 +13,13 @@ const changesCloud = destroy('Changes live cloud resources')
 const removesCloud = destroy('Removes cloud resources or their data')
 
 const ASKS =
-  wordSet(`get list ls describe show view status info logs log tail read search lookup query
-  scan head filter wait whoami inspect history validate check diff preview plan download pull export
-  open print simulate estimate help version dev build`)
-const CHANGES = wordSet(`create update put set unset modify patch apply add attach detach associate
-  disassociate authorize enable disable start stop restart resize scale replace import move mv rename
-  cancel suspend deallocate invoke send up down sync swap upgrade execute register change edit grant
-  redeploy abandon schedule bulk transfer on off`)
+  wordSet(`get list ls describe show view status info logs log tail read search lookup query scan
+    head filter wait whoami inspect history validate check diff preview plan download pull export
+    open print simulate estimate help version dev build`)
+const CHANGES = wordSet(`create update put set unset modify patch apply add attach detach
+  associate disassociate authorize enable disable start stop restart resize scale replace import
+  move mv rename cancel suspend deallocate invoke send up down sync swap upgrade execute register
+  change edit grant redeploy abandon schedule bulk transfer on off`)
 
 /** In `logs delete`, the first word is no verb. */
 const ALSO_NOUNS = wordSet(
@@ -76,8 +76,9 @@ const remoteCommand =
   (call) =>
     runsRemotely(call, call.valued(flags.join(' ')).options.values(...flags))
 
-const CLOUD_VALUED = `--profile --region --endpoint-url --output --query --project --zone --format --account
-  --subscription -g --resource-group -n --name --exclude --include --acl --content-type --cache-control`
+const CLOUD_VALUED = `--profile --region --endpoint-url --output --query --project --zone
+  --format --account --subscription -g --resource-group -n --name --exclude --include --acl
+  --content-type --cache-control`
 const HOST_VALUED =
   '-a --app -c --config -e --env --environment --project -P --token --scope --cwd -s --stage --remote-name'
 

@@ -10,10 +10,11 @@ const removes = destroy('Removes containers, images or volumes')
 const stops = destroy('Stops running containers')
 const changesCluster = destroy('Changes a live cluster')
 
-const RUN_VALUED = `-e --env --env-file -v --volume --mount -w --workdir -u --user -p --publish --name
-  --network --net --platform --entrypoint -l --label -m --memory --cpus --restart -h --hostname --add-host
-  --gpus --device --cap-add --cap-drop --pull --shm-size --tmpfs --ulimit --index --pid --ipc --link
-  --security-opt --volumes-from --log-driver --health-cmd --health-interval --dns`
+const RUN_VALUED = `-e --env --env-file -v --volume --mount -w --workdir -u --user -p --publish
+  --name --network --net --platform --entrypoint -l --label -m --memory --cpus --restart -h
+  --hostname --add-host --gpus --device --cap-add --cap-drop --pull --shm-size --tmpfs --ulimit
+  --index --pid --ipc --link --security-opt --volumes-from --log-driver --health-cmd
+  --health-interval --dns`
 
 function runsInside(call: Call, words: Arg[]): void {
   call.writes('Runs a command in a container')
@@ -107,8 +108,8 @@ const docker: Rule = cases({
     call.operands.length > 0 ? docker(call) : byVerbs(call),
 })
 
-const KUBE_VALUED = `-n --namespace --context --kube-context --kubeconfig --cluster --user -s --server --as
-  -o --output -l --selector -c --container -f --filename --request-timeout`
+const KUBE_VALUED = `-n --namespace --context --kube-context --kubeconfig --cluster --user -s
+  --server --as -o --output -l --selector -c --container -f --filename --request-timeout`
 
 const podCommand: Rule = (call) => {
   const dashes = call.args.findIndex(({ text }) => text === '--')

@@ -66,8 +66,8 @@ const mongo: Rule = (given) => {
 
 const REDIS_DANGERS =
   wordSet(`flushall flushdb del unlink getdel hdel srem zrem lrem ltrim xdel xtrim
-  zremrangebyscore zremrangebyrank lpop rpop spop shutdown eval evalsha fcall swapdb migrate restore
-  replicaof slaveof debug failover rename expire json.del ft.dropindex`)
+    zremrangebyscore zremrangebyrank lpop rpop spop shutdown eval evalsha fcall swapdb migrate
+    restore replicaof slaveof debug failover rename expire json.del ft.dropindex`)
 
 const redis: Rule = (given) => {
   const call = given.valued('-h -p -a -n -u -s -r -i --user --pass --pattern')

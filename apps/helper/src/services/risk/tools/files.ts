@@ -45,7 +45,7 @@ const copy: Rule = (call) => {
 
 const move: Rule = (call) => {
   const sources = transfer(call)
-  call.changes(sources)
+  call.changes(sources, 'move')
   if (call.operands.at(-1)?.text === '/dev/null') call.destroys(`Deletes ${call.list(sources)}`)
 }
 
@@ -86,8 +86,9 @@ const dd: Rule = (call) => {
 
 export const files: Family = {
   ...each(
-    `stat gstat df du dust duf gdu wc basename pathchk mountpoint lsattr getfacl namei mdls mdfind
-    cksum sum md5 md5sum sha1sum sha224sum sha256sum sha384sum sha512sum shasum b2sum b3sum xxhsum`,
+    `stat gstat df du dust duf gdu wc basename pathchk mountpoint lsattr getfacl namei mdls
+      mdfind cksum sum md5 md5sum sha1sum sha224sum sha256sum sha384sum sha512sum shasum b2sum
+      b3sum xxhsum`,
     inert,
   ),
   'ls gls ll la dir vdir exa eza lsd': lister,

@@ -1,4 +1,4 @@
-import { destroy, dryRun, hook, write } from '../rules/basic'
+import { deploys, destroy, dryRun, hook, write } from '../rules/basic'
 import { cases } from '../rules/cases'
 import { wordSet } from '../value'
 
@@ -36,6 +36,7 @@ export const push = cases(
     '-d|--delete|--prune': destroy('Deletes branches or tags on the remote'),
     '': (call) => {
       call.writes('Pushes commits')
+      if (/^(heroku|dokku|prod(uction)?|deploy)$/.test(call.operands[0]?.text ?? '')) deploys(call)
       hook('--receive-pack', '--exec')(call)
       for (const { text } of call.operands) {
         if (text.startsWith('+')) call.destroys('Overwrites history on the remote')

@@ -141,7 +141,8 @@ const subcommands = cases({
   }),
   'symbolic-ref': cases({ '-d|--delete': movesBranch, '* $': inert, '': changesRepo }),
   'sparse-checkout': cases({ list: inert, '': changesRepo }),
-  'fetch|pull|clone': all(fetches, hook('--upload-pack')),
+  pull: all(write('Pulls commits'), hook('--upload-pack')),
+  'fetch|clone': all(fetches, hook('--upload-pack')),
   'ls-remote': all(query, hook('--upload-pack')),
   'difftool|mergetool': all(changesRepo, hook('-x', '--extcmd')),
   'format-patch --stdout': shows,
@@ -175,7 +176,10 @@ const subcommands = cases({
 })
 
 export const git: Rule = (given) => {
-  const parsed = given.valued('-C -c --git-dir --work-tree --namespace --config-env', true)
+  const parsed = given.valued(
+    '-C -c --git-dir --work-tree --namespace --config-env --attr-source',
+    true,
+  )
   const call = parsed.within(parsed.options.values('-C', '--work-tree'))
   for (const setting of call.options.values('-c')) {
     const [name = '', ...value] = setting.text.split('=')

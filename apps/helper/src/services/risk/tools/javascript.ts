@@ -173,9 +173,9 @@ export const javascript: Family = {
   eas: cases({ 'update|submit|deploy': deploys, 'build --auto-submit': deploys }),
   ...each(
     `jest vitest mocha ava tap jasmine karma cypress detox eslint oxlint stylelint biome knip
-    madge depcheck vue-tsc svelte-check tsup esbuild rollup webpack rspack parcel babel swc postcss sass
-    tailwindcss typedoc markdownlint markdownlint-cli2 cspell commitlint lint-staged ncu serve
-    http-server lighthouse graphql-codegen openapi-typescript`,
+      madge depcheck vue-tsc svelte-check tsup esbuild rollup webpack rspack parcel babel swc
+      postcss sass tailwindcss typedoc markdownlint markdownlint-cli2 cspell commitlint
+      lint-staged ncu serve http-server lighthouse graphql-codegen openapi-typescript`,
     ordinary,
   ),
 }

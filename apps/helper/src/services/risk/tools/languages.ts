@@ -150,9 +150,9 @@ export const languages: Family = {
   }),
   ...each(
     `gcc g++ cc c++ clang clang++ ld as javac kotlinc scalac swiftc ghc nvcc protoc golangci-lint
-    staticcheck govulncheck gotestsum mockgen rspec rubocop standardrb cucumber brakeman phpunit pest
-    phpstan psalm php-cs-fixer phpcs phpcbf pint ktlint clang-tidy cppcheck ctest bats semgrep pandoc
-    ffmpeg magick convert dot pdflatex`,
+      staticcheck govulncheck gotestsum mockgen rspec rubocop standardrb cucumber brakeman
+      phpunit pest phpstan psalm php-cs-fixer phpcs phpcbf pint ktlint clang-tidy cppcheck ctest
+      bats semgrep pandoc ffmpeg magick convert dot pdflatex`,
     ordinary,
   ),
 }

@@ -78,6 +78,7 @@ export const python: Family = {
       'show|list -o|--outdated|--latest': query,
       'show|graph|list|info|about': inert,
       'env info|list|show': inert,
+      'check $': (call) => (call.name === 'poetry check' ? inert(call) : query(call)),
       'config --list': inert,
       'config * * !--local': configures,
       'self|global': unlessAsking(systemInstall),
@@ -120,9 +121,10 @@ export const python: Family = {
   },
   'invoke inv fab poe': targets,
   ...each(
-    `pytest py.test unittest doctest nose2 mypy pyright pylint flake8 pyflakes pycodestyle bandit vulture
-    autoflake pyupgrade venv virtualenv compileall py_compile http.server uvicorn gunicorn sphinx-build
-    pip-compile pip-sync pip-audit pyinstaller cprofile timeit behave locust`,
+    `pytest py.test unittest doctest nose2 mypy pyright pylint flake8 pyflakes pycodestyle bandit
+      vulture autoflake pyupgrade venv virtualenv compileall py_compile http.server uvicorn
+      gunicorn sphinx-build pip-compile pip-sync pip-audit pyinstaller cprofile timeit behave
+      locust`,
     ordinary,
   ),
 }

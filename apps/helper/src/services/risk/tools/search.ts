@@ -4,8 +4,8 @@ import { cases } from '../rules/cases'
 import { SOME_NAME, isHidden, textsOf, withText, wordSet, type Arg } from '../value'
 import { fillIn } from './wrappers'
 
-const GREP_VALUED = `-e -f -m -A -B -C -d --regexp --file --include --exclude --exclude-dir --max-count
-  --context --after-context --before-context`
+const GREP_VALUED = `-e -f -m -A -B -C -d --regexp --file --include --exclude --exclude-dir
+  --max-count --context --after-context --before-context`
 const RG_VALUED = `${GREP_VALUED} -g -t -T -r -j -M -E --glob --iglob --type --type-not --replace
   --max-depth --sort --color --pre --pre-glob --type-add --max-columns --max-filesize`
 
@@ -67,10 +67,12 @@ const find: Rule = (call) => {
       call.changes(args.slice(at + 1, at + 2), 'replace')
     } else if (/^-(i?name|i?path|i?regex|printf)$/.test(text)) {
       at++
-    } else if (text.length === 1 && isHidden(text)) {
+    } else if (isHidden(text) && (text.length === 1 || text.startsWith('-'))) {
       const before = texts[at - 1] ?? ''
       const isValue = before.startsWith('-') && !FIND_SWITCHES.has(before)
-      if (!isValue) call.writes("Gives find an argument that isn't shown")
+      if (isValue) continue
+      if (at < roots.length) call.writes("Gives find an argument that isn't shown")
+      else call.destroys("Gives find an action that isn't shown")
     }
   }
 }

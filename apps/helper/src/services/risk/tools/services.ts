@@ -14,12 +14,13 @@ import { cases } from '../rules/cases'
 /** Frameworks, servers and other tools, most of whose subcommands say plainly what they do. */
 export const services: Family = {
   ...each(
-    `vite next nuxt nuxi astro remix gatsby ng nest expo react-native ionic storybook electron tauri
-    changeset vsce hugo jekyll mkdocs mdbook docusaurus flask fastapi streamlit jupyter dbt dvc mlflow
-    airflow scrapy maturin flit wasm-pack trunk buf sqlc k6 trivy snyk gitleaks syft grype tflint tfsec
-    checkov act sentry-cli wp drush symfony carthage tuist xcodegen swiftlint swiftformat avdmanager
-    emulator conan vcpkg autoconf automake gdb lldb postgres mysqld mongod redis-server mysqladmin
-    influx nats temporal hardhat forge ansible-galaxy ansible-vault huggingface-cli hf erl nim`,
+    `vite next nuxt nuxi astro remix gatsby ng nest expo react-native ionic storybook electron
+      tauri changeset vsce hugo jekyll mkdocs mdbook docusaurus flask fastapi streamlit jupyter
+      dbt dvc mlflow airflow scrapy maturin flit wasm-pack trunk buf sqlc k6 trivy snyk gitleaks
+      syft grype tflint tfsec checkov act sentry-cli wp drush symfony carthage tuist xcodegen
+      swiftlint swiftformat avdmanager emulator conan vcpkg autoconf automake gdb lldb postgres
+      mysqld mongod redis-server mysqladmin influx nats temporal hardhat forge ansible-galaxy
+      ansible-vault huggingface-cli hf erl nim`,
     cases({}),
   ),
   ollama: cases({ 'list|ls|ps|show': inert, 'run|pull': write() }),

@@ -35,16 +35,19 @@ const asksBy =
 
 export const system: Family = {
   ...each(
-    `ps pgrep pidof pstree top htop btop free uptime uname whoami id groups who w last users logname tty
-    nproc lscpu lsblk lsusb lspci lsmod lsmem lshw lsns lslocks lsof netstat vmstat iostat mpstat pidstat
-    vm_stat sw_vers system_profiler ioreg lsb_release getconf getent locale findmnt blkid ldd sensors
-    memory_pressure neofetch fastfetch getenforce sestatus pmap pwdx fc-list fc-match java_home ipcs
-    pkg-config systemd-detect-virt hostid infocmp getcap kextstat pbpaste`,
+    `ps pgrep pidof pstree top htop btop free uptime uname whoami id groups who w last users
+      logname tty nproc lscpu lsblk lsusb lspci lsmod lsmem lshw lsns lslocks lsof netstat vmstat
+      iostat mpstat pidstat vm_stat sw_vers system_profiler ioreg lsb_release getconf getent
+      locale findmnt blkid ldd sensors memory_pressure neofetch fastfetch getenforce sestatus
+      pmap pwdx fc-list fc-match java_home ipcs pkg-config systemd-detect-virt hostid infocmp
+      getcap kextstat pbpaste`,
     inert,
   ),
   'pkill killall killall5 xkill skill taskkill': cases({ '-0 $': inert, '': kills }),
   'ipcrm tcpkill': kills,
   'systemd-analyze': asksBy(/^(blame|time|critical-chain|verify|security|calendar)$/, write()),
+  stty: asksBy(/^(size|-a|-g)$/, write()),
+  logrotate: cases({ '-d|--debug': inert, '': destroy('Deletes system logs') }),
   fuser: cases({ '-k|--kill': kills, '': inert }),
   ss: cases({ '-K|--kill': kills, '-D|--diag': write(), '': inert }),
   'shutdown reboot halt poweroff init telinit': destroy('Shuts down or restarts the computer'),
@@ -132,7 +135,7 @@ export const system: Family = {
   ip: cases(
     {
       '-b|-batch !-br|-brief': changesSystem,
-      '* show|list|ls|get|s|sh': inert,
+      '* show|list|ls|get|sh': inert,
       '* $': inert,
       '': changesSystem,
     },
@@ -147,7 +150,7 @@ export const system: Family = {
     '': inert,
   }),
   'iptables ip6tables': cases(
-    { '-L|-S|--list !-F|-Z|-X': inert, '': changesSystem },
+    { '-L|-S|--list !-F|-Z|-X|-D': inert, '': changesSystem },
     '-A -D -I -j -P -t',
   ),
   'ufw nft firewall-cmd pfctl': asksBy(/^(status|list|--list|--state|--get|-s)/, changesSystem),
@@ -155,14 +158,15 @@ export const system: Family = {
   'diskutil hdiutil zfs zpool': asksBy(/^(list|info|status|get|imageinfo)$/, changesDisk),
   'fdisk sfdisk parted gdisk sgdisk': cases({ '-l|--list': inert, '': changesDisk }),
   ...each(
-    `umount swapoff mkswap mkfs mke2fs newfs wipefs blkdiscard cryptsetup losetup mdadm fsck e2fsck
-    resize2fs tune2fs hdparm lvremove lvreduce lvresize vgremove pvremove pvcreate eject`,
+    `umount swapoff mkswap mkfs mke2fs newfs wipefs blkdiscard cryptsetup losetup mdadm fsck
+      e2fsck resize2fs tune2fs hdparm lvremove lvreduce lvresize vgremove pvremove pvcreate
+      eject`,
     changesDisk,
   ),
   ...each(
-    `useradd userdel usermod adduser deluser groupadd groupdel groupmod gpasswd passwd chpasswd chsh
-    sysadminctl dseditgroup modprobe insmod rmmod kextload kextunload setenforce update-grub
-    grub-install update-ca-certificates locale-gen tccutil hwclock wg-quick`,
+    `useradd userdel usermod adduser deluser groupadd groupdel groupmod gpasswd passwd chpasswd
+      chsh sysadminctl dseditgroup modprobe insmod rmmod kextload kextunload setenforce
+      update-grub grub-install update-ca-certificates locale-gen tccutil hwclock wg-quick`,
     changesSystem,
   ),
   'pbcopy xclip xsel wl-copy': write('Uses the clipboard'),

@@ -109,11 +109,11 @@ const editor: Rule = (given) => {
 
 export const text: Family = {
   ...each(
-    `head ghead tail gtail tac nl more od hexdump hexyl hd strings rev fold fmt expand unexpand paste
-    join comm column colrm col pr tsort look cmp diff3 colordiff difft zcat gzcat bzcat xzcat zstdcat
-    lz4cat zless zmore zdiff jless csvlook csvcut csvstat csvgrep csvsort csvjson
-    in2csv nm objdump readelf otool size dwarfdump pdfinfo pdffonts identify afinfo
-    zipinfo diffstat pup tokei`,
+    `head ghead tail gtail tac nl more od hexdump hexyl hd strings rev fold fmt expand unexpand
+      paste join comm column colrm col pr tsort look cmp diff3 colordiff difft zcat gzcat bzcat
+      xzcat zstdcat lz4cat zless zmore zdiff jless csvlook csvcut csvstat csvgrep csvsort csvjson
+      in2csv nm objdump readelf otool size dwarfdump pdfinfo pdffonts identify afinfo zipinfo
+      diffstat pup tokei`,
     reader,
   ),
   ...each(
@@ -157,6 +157,7 @@ export const text: Family = {
     call.args.some(({ text }) => /^(-o$|-report$|\w+:\/\/)/.test(text))
       ? call.writes()
       : reader(call),
+  xmlstarlet: cases({ 'sel|el|val|fo': reader }),
   'xsv qsv': cases({
     'headers|count|stats|table|select|search|slice|frequency|sort': all(
       reader,
