@@ -1,4 +1,5 @@
-export type AwkEffects = {
+import { anyOf } from '../patterns'
+type AwkEffects = {
   /** The commands that it starts. Null is one that it computes. */
   runs: (string | null)[]
   /** The files that it prints to. Null is one that it computes. */
@@ -7,8 +8,11 @@ export type AwkEffects = {
   usesEnvironment: boolean
 }
 
-const LITERALS =
-  /"(?:[^"\\]|\\[^]?)*(?:"|$)|(?<=(?:^|[~(,;{}!&|\n=?:<>]|\bprintf?|\breturn) {0,8})\/(?:[^/\\\n]|\\[^]?)*\/?|#[^\n]*/g
+const LITERALS = anyOf(
+  /"(?:[^"\\]|\\[^]?)*(?:"|$)/g,
+  /(?<=(?:^|[~(,;{}!&|\n=?:<>]|\bprintf?|\breturn) {0,8})\/(?:[^/\\\n]|\\[^]?)*\/?/g,
+  /#[^\n]*/g,
+)
 
 /** Where a print statement sends its output. Inside brackets, `>` only compares. */
 function printTarget(statement: string): string | null {

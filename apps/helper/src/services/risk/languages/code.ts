@@ -1,28 +1,59 @@
 import { isDatabase } from '../paths/effects'
+import { anyOf, withWords } from '../patterns'
 import type { Call } from '../rules/call'
 import { isHidden, type Arg } from '../value'
 import { sqlDanger } from './sql'
 
-const TOKENS =
-  /"""[^]*?(?:"""|$)|'''[^]*?(?:'''|$)|"(?:[^"\\\n]|\\[^])*"?|'(?:[^'\\\n]|\\[^])*'?|`(?:[^`\\]|\\[^])*`?|(?<=^|\s)(?:#|\/\/) [^\n]*/g
+const TOKENS = anyOf(
+  /"""[^]*?(?:"""|$)|'''[^]*?(?:'''|$)|"(?:[^"\\\n]|\\[^])*"?|'(?:[^'\\\n]|\\[^])*'?/g,
+  /`(?:[^`\\]|\\[^])*`?|(?<=^|\s)(?:#|\/\/) [^\n]*/g,
+)
 
 /** Substitutions and matches, but for those that evaluate their replacement. */
 const PERL_PATTERNS =
   /\bs([/|#!])(?:(?:(?!\1|\(\?\{|@\{)[^\\]|\\.){0,2000}\1){2}(?![a-z]{0,8}e)|(?<=(?:if|unless|=~) )\/(?:[^/\\{]|\\.){0,200}\//g
 
-const DELETES =
-  /\b(unlink\w*|rmtree|rmdir\w*|removedirs|rmSync|rimraf|remove_tree|remove_(dir|file|entry)\w*|rm_r?f?|removeSync|emptyDir\w*|send2trash|f?truncate(Sync)?|RemoveAll|removeItem|Remove-Item|(delete|destroy)_?(all|many|one)|drop_?(all|table|database|collection)|flush(all|db)|delete_(object|bucket|item|table|stack)s?|terminate_instances)\b|\b(os|Deno|fse?|file|FileUtils)\.remove\b|\)\.remove ?\(|\brm ?\(|\.rm\b|\b(File|Dir|Files)\.delete\b|\.(delete|drop) ?\( ?\)|\.destroy!?(?![\w(])|\b(requests|httpx|axios|session)\.delete\b|\bfrom os import ([\w, ]{0,80}\b(remove|system)\b|\*)|\bimport (os|shutil) as\b/i
-const SPAWNS =
-  /\b(subprocess|child_process|execSync|execFile\w*|spawn\w*|[pP]open\w*|shell_exec|passthru|proc_open|Open3|execa|pexpect|ProcessBuilder|do shell script|Start-Process)\b|\bos\.(exec\w*|fork|startfile)\b|(?<!platform\.)\bsystem2? ?[("$@]|\bDeno\.(run|Command)\b|\bBun\.\$|\$`|\bSystem\.(cmd|shell)\b/
+const DELETES = anyOf(
+  withWords(
+    /\bWORD\b/i,
+    `unlink* rmtree rmdir* removedirs rmSync rimraf remove_tree remove_(dir|file|entry)*
+    rm_r?f? removeSync emptyDir* send2trash f?truncate(Sync)? RemoveAll removeItem Remove-Item
+    (delete|destroy)_?(all|many|one) drop_?(all|table|database|collection) flush(all|db)
+    delete_(object|bucket|item|table|stack)s? terminate_instances`,
+  ),
+  /\b(os|Deno|fse?|file|FileUtils)\.remove\b|\)\.remove ?\(|\brm ?\(|\.rm\b/i,
+  /\b(File|Dir|Files)\.delete\b|\.(delete|drop) ?\( ?\)|\.destroy!?(?![\w(])/i,
+  /\b(requests|httpx|axios|session)\.delete\b/i,
+  /\bfrom os import ([\w, ]{0,80}\b(remove|system)\b|\*)|\bimport (os|shutil) as\b/i,
+)
+const SPAWNS = anyOf(
+  withWords(
+    /\b(WORD|do shell script)\b/,
+    `subprocess child_process execSync execFile* spawn* [pP]open* shell_exec passthru proc_open
+    Open3 execa pexpect ProcessBuilder Start-Process`,
+  ),
+  /\bos\.(exec\w*|fork|startfile)\b|(?<!platform\.)\bsystem2? ?[("$@]/,
+  /\bDeno\.(run|Command)\b|\bBun\.\$|\$`|\bSystem\.(cmd|shell)\b/,
+)
 const KILLS = /\b(os|process|Process|Deno)\.kill(pg)?\b|\.(kill|terminate) ?\(|(^|[;{] ?)kill[ (]/
-const EVALUATES =
-  /(?<![.\w])(eval|exec|instance_eval|Function|Invoke-Expression) ?[("$]|\b(getattr ?\( ?(os|shutil|__)|vm\.run|(pickle|marshal)\.loads)|\b(fs|require ?\( ?"" ?\))\[""\+|\bfs\[/
-const SENDS =
-  /\b(requests|httpx|axios)\.(post|put|patch)\b|\b(fetch|urlopen|Request|request) ?\(|\b(socket|smtplib|ftplib|Net::HTTP)\b/
-const GATHERS =
-  /(?<!url)\bopen ?\(|\b(readFile\w*|createReadStream|read_(text|bytes)|File\.read)\b|\b(environ|process\.env)\b(?![.[])/
-const WRITES =
-  /\b(write\w*|append\w*|createWriteStream|copy\w*|cp\w*|rename\w*|move|symlink\w*|chmod\w*|dump|file_put_contents|to_csv)\b/i
+const EVALUATES = anyOf(
+  /(?<![.\w])(eval|exec|instance_eval|Function|Invoke-Expression) ?[("$]/,
+  /\b(getattr ?\( ?(os|shutil|__)|vm\.run|(pickle|marshal)\.loads)/,
+  /\b(fs|require ?\( ?"" ?\))\[""\+|\bfs\[/,
+)
+const SENDS = anyOf(
+  /\b(requests|httpx|axios)\.(post|put|patch)\b|\b(fetch|urlopen|Request|request) ?\(/,
+  /\b(socket|smtplib|ftplib|Net::HTTP)\b/,
+)
+const GATHERS = anyOf(
+  /(?<!url)\bopen ?\(|\b(readFile\w*|createReadStream|read_(text|bytes)|File\.read)\b/,
+  /\b(environ|process\.env)\b(?![.[])/,
+)
+const WRITES = withWords(
+  /\bWORD\b/i,
+  `write* append* createWriteStream copy* cp* rename* move symlink* chmod* dump
+  file_put_contents to_csv`,
+)
 
 type Reading = { bare: string; strings: string[] }
 

@@ -1,4 +1,4 @@
-export type SedEffects = { runs: boolean; unreadable: boolean; writes: string[]; reads: string[] }
+type SedEffects = { runs: boolean; unreadable: boolean; writes: string[]; reads: string[] }
 
 const FILLER = /[\s;{}!,$~+\d\ue000\ue001…IM]/
 const BRACKETS = /^\[\^?\]?(?:\[:\w+:\]|(?!\[:\w+:\])[^\]])*\]/

@@ -1,9 +1,12 @@
+import { anyOf, withWords } from '../patterns'
 import { isHidden } from '../value'
 
 // Dialects disagree on whether a backslash escapes a quote, so a text is read both ways.
 const STANDARD = /'[^']*(?:'|$)|"[^"]*(?:"|$)|`[^`]*(?:`|$)|--[^\n]*|\/\*(?!!)[^]*?(?:\*\/|$)/g
-const BACKSLASHED =
-  /'(?:[^'\\]|\\[^]?)*(?:'|$)|"(?:[^"\\]|\\[^]?)*(?:"|$)|`[^`]*(?:`|$)|-- [^\n]*|\/\*(?!!)[^]*?(?:\*\/|$)/g
+const BACKSLASHED = anyOf(
+  /'(?:[^'\\]|\\[^]?)*(?:'|$)|"(?:[^"\\]|\\[^]?)*(?:"|$)|`[^`]*(?:`|$)|-- [^\n]*/g,
+  /\/\*(?!!)[^]*?(?:\*\/|$)/g,
+)
 
 const DANGERS: [RegExp, string][] = [
   [/\bdrop (?!not null|default)\w/, 'Drops a database object'],
@@ -13,7 +16,10 @@ const DANGERS: [RegExp, string][] = [
     'Deletes rows',
   ],
   [
-    /(?<!\b(do|on|for|key) )\bupdate (\S+ ){1,8}?set\b|\b(replace|merge) into\b|\binsert overwrite\b|\balter table \S+ update\b/,
+    anyOf(
+      /(?<!\b(do|on|for|key) )\bupdate (\S+ ){1,8}?set\b|\b(replace|merge) into\b/,
+      /\binsert overwrite\b|\balter table \S+ update\b/,
+    ),
     'Overwrites rows',
   ],
   [
@@ -22,7 +28,10 @@ const DANGERS: [RegExp, string][] = [
   ],
   [/\bpg_(terminate|cancel)_backend\b|(^|; ?)(kill|shutdown)\b/, 'Stops database sessions'],
   [
-    /\\!|(^|[ ;])\.(sh|sy)[a-z]{0,4}\b|(^|; ?)system |\b(to|from) program\b|\\gexec\b|\\[og] ?\||\b(xp_cmdshell|load_extension|writefile)\b/,
+    anyOf(
+      /\\!|(^|[ ;])\.(sh|sy)[a-z]{0,4}\b|(^|; ?)system |\b(to|from) program\b|\\gexec\b/,
+      /\\[og] ?\||\b(xp_cmdshell|load_extension|writefile)\b/,
+    ),
     "Runs code that can't be checked",
   ],
   [
@@ -31,10 +40,18 @@ const DANGERS: [RegExp, string][] = [
   ],
 ]
 
-const READS =
-  /^\(?(select|with|show|describe|desc|explain|table|values|begin|commit|pragma [\w.]+ ?(\(|$)|\.(tables|schema|indexes|indices|databases|headers?|mode|dump|dbinfo|width)\b)/
-const SIDE_EFFECTS =
-  /\b(into|insert|create|alter|attach|vacuum|nextval|setval|readfile|edit|optimize|wal_checkpoint|incremental_vacuum)\b|^pragma (?!\w*(info|list|check)\b)\w+ ?\(/
+const READS = withWords(
+  /^\(?(WORD|pragma [\w.]+ ?(\(|$)|\.(tables|schema|indexes|indices|databases|headers?|mode|dump|dbinfo|width)\b)/,
+  `select with show describe desc explain table values begin commit`,
+)
+const SIDE_EFFECTS = anyOf(
+  withWords(
+    /\bWORD\b/,
+    `into insert create alter attach vacuum nextval setval readfile edit optimize
+    wal_checkpoint incremental_vacuum`,
+  ),
+  /^pragma (?!\w*(info|list|check)\b)\w+ ?\(/,
+)
 
 function bare(sql: string, quoted: RegExp): string {
   const stripped = sql.replace(quoted, (text) => (/^['"`]/.test(text) ? ' x ' : ' '))

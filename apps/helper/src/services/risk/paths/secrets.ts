@@ -1,3 +1,4 @@
+import { anyOf, withWords } from '../patterns'
 import { wordSet } from '../value'
 
 const SECRET_NAMES = wordSet(`.envrc .netrc _netrc .npmrc .pypirc .pgpass .my.cnf .mylogin.cnf
@@ -6,15 +7,33 @@ const SECRET_NAMES = wordSet(`.envrc .netrc _netrc .npmrc .pypirc .pgpass .my.cn
   key.properties keystore.properties wp-config.php .bash_history .zsh_history .psql_history
   .mysql_history logins.json key4.db cookies.sqlite .vault_pass .token`)
 
-const SECRET_NAME =
-  /^\.env($|[.*?_[-])|\.env$|^id_(rsa|dsa|ecdsa|ed25519|\*)|^ssh_host_\w+_key$|\.(pem|key|p8|p12|pfx|jks|ppk|keystore|kdbx|keychain(-db)?|tfvars|tfstate|secrets?|kubeconfig|ovpn)$/
-const SECRET_DATA =
-  /(^|[._-])(secrets?|credentials?|creds|passwords?|service[_-]?account(key)?|adminsdk|(api|private|sa|gcp)[_-]?keys?|token)([._-]|$)/
+const SECRET_NAME = anyOf(
+  /^\.env($|[.*?_[-])|\.env$|^id_(rsa|dsa|ecdsa|ed25519|\*)|^ssh_host_\w+_key$/,
+  withWords(
+    /\.WORD$/,
+    `pem key p8 p12 pfx jks ppk keystore kdbx keychain(-db)? tfvars tfstate secrets? kubeconfig
+    ovpn`,
+  ),
+)
+const SECRET_DATA = withWords(
+  /(^|[._-])WORD([._-]|$)/,
+  `secrets? credentials? creds passwords? service[_-]?account(key)? adminsdk
+  (api|private|sa|gcp)[_-]?keys? token`,
+)
 const DATA_FILE = /\.(json|ya?ml|toml|ini|txt|csv|conf|cfg|properties|xml|db|enc)$/
-const HARMLESS =
-  /password[_-](reset|policy)|(reset|forgot|change)[_-]password|[._-](example|sample|template|tmpl|tpl|dist|defaults?|schema)($|\.)|\.(pub|md|d\.ts)$|^(known_hosts|authorized_keys)$|^(ca|cert|fullchain|chain|public|cacert)\.pem$/
-const SECRET_PLACE =
-  /\/\.(ssh|gnupg|aws|azure|kube|password-store|farnod|secrets)(\/|$)|\/\.config\/(gcloud|op|rclone|doctl|sops|gh\/hosts\.yml|hub)(\/|$)|\/\.docker\/config\.json$|\/library\/(keychains|cookies)|\/keyrings(\/|$)|\/etc\/(g?shadow|sudoers|ssl\/private)|^\/proc\/[^/]+\/environ$|\/run\/secrets(\/|$)|\/(login data|default\/cookies)$/
+const HARMLESS = anyOf(
+  /password[_-](reset|policy)|(reset|forgot|change)[_-]password/,
+  /[._-](example|sample|template|tmpl|tpl|dist|defaults?|schema)($|\.)/,
+  /\.(pub|md|d\.ts)$|^(known_hosts|authorized_keys)$/,
+  /^(ca|cert|fullchain|chain|public|cacert)\.pem$/,
+)
+const SECRET_PLACE = anyOf(
+  /\/\.(ssh|gnupg|aws|azure|kube|password-store|farnod|secrets)(\/|$)/,
+  /\/\.config\/(gcloud|op|rclone|doctl|sops|gh\/hosts\.yml|hub)(\/|$)/,
+  /\/\.docker\/config\.json$|\/library\/(keychains|cookies)|\/keyrings(\/|$)/,
+  /\/etc\/(g?shadow|sudoers|ssl\/private)|^\/proc\/[^/]+\/environ$|\/run\/secrets(\/|$)/,
+  /\/(login data|default\/cookies)$/,
+)
 const SOURCE_FILE = /\.([cm]?[jt]sx?|py|go|rs|rb|java|kt|swift|php|cs|c|h|cpp|sh|tf)$/
 
 /** Whether a path names keys or credentials, and not a template of them or code about them. */

@@ -3,7 +3,7 @@ import type { Place } from '../subject'
 import { UNKNOWN } from '../value'
 
 /** `work` is the project and the temp folder. A `sink` keeps nothing. */
-export type Zone = 'work' | 'sink' | 'guard' | 'git' | 'device' | 'socket' | 'outside' | 'unknown'
+type Zone = 'work' | 'sink' | 'guard' | 'git' | 'device' | 'socket' | 'outside' | 'unknown'
 
 const SINK = /^\/dev\/(null|zero|stdout|stderr|stdin|tty|u?random|fd\/\d+)$/
 const TEMP = /^\/(tmp|var\/tmp|var\/folders|dev\/shm)(\/|$)/

@@ -1,6 +1,7 @@
 import type { Findings, Verdict } from '../findings'
 import { rateChange, type Change } from '../paths/effects'
 import { resolvePath, zoneOf } from '../paths/zones'
+import { anyOf } from '../patterns'
 import type { Place } from '../subject'
 import { SOME_NAME, SOME_WORD, UNKNOWN, wordSet, type Arg, type Site, type Value } from '../value'
 import type { Budget } from './limits'
@@ -20,7 +21,7 @@ export type Invocation = {
 }
 
 /** What all parts of one command's rating share. */
-export type Review = {
+type Review = {
   place: Place
   findings: Findings
   budget: Budget
@@ -35,8 +36,10 @@ type ShellFunction = (scope: Scope, input: Input | null) => Value
 type Machine = 'local' | 'container' | 'remote'
 
 const STEPS_PER_PATH = 6
-const SECRET_VARIABLE =
-  /secret|passw(or)?d|credential|private_?key|api_?key|access_?key|(^|_)(token|pass|pat|dsn)$|_key$|database_ur[li]/i
+const SECRET_VARIABLE = anyOf(
+  /secret|passw(or)?d|credential|private_?key|api_?key|access_?key/i,
+  /(^|_)(token|pass|pat|dsn)$|_key$|database_ur[li]/i,
+)
 const PLAIN_VARIABLES = wordSet('? $ ! # RANDOM USER LOGNAME UID HOSTNAME SECONDS LINENO PPID')
 const IN_CONTAINER: Verdict = { tier: 'write', text: 'Changes files in a container' }
 

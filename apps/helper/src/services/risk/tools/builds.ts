@@ -1,5 +1,18 @@
-import { all, cleans, configures, destroy, dryRun, inert, installs } from '../rules/basic'
-import { kills, publishes, query, systemInstall, write, type Family } from '../rules/basic'
+import {
+  all,
+  cleans,
+  configures,
+  destroy,
+  dryRun,
+  inert,
+  installs,
+  kills,
+  publishes,
+  query,
+  systemInstall,
+  write,
+  type Family,
+} from '../rules/basic'
 import type { Rule } from '../rules/call'
 import { cases } from '../rules/cases'
 import { byVerbs, ordinary, projectScript, targets } from '../rules/unknown'

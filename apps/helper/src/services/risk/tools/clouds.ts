@@ -1,5 +1,19 @@
-import { all, configures, deploys, destroy, dropsData, dryRun, each, inert } from '../rules/basic'
-import { query, showsSecret, systemInstall, uploads, write, type Family } from '../rules/basic'
+import {
+  all,
+  configures,
+  deploys,
+  destroy,
+  dropsData,
+  dryRun,
+  each,
+  inert,
+  query,
+  showsSecret,
+  systemInstall,
+  uploads,
+  write,
+  type Family,
+} from '../rules/basic'
 import type { Rule } from '../rules/call'
 import { cases } from '../rules/cases'
 import { byVerbs, isDryRun, ordinary, unlessAsking } from '../rules/unknown'

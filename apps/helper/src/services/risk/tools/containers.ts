@@ -1,6 +1,16 @@
 import { zoneOf } from '../paths/zones'
-import { configures, deploys, destroy, dryRun, inert, query, showsSecret } from '../rules/basic'
-import { uploads, write, type Family } from '../rules/basic'
+import {
+  configures,
+  deploys,
+  destroy,
+  dryRun,
+  inert,
+  query,
+  showsSecret,
+  uploads,
+  write,
+  type Family,
+} from '../rules/basic'
 import type { Call, Rule } from '../rules/call'
 import { cases } from '../rules/cases'
 import { byVerbs, ordinary } from '../rules/unknown'

@@ -1,7 +1,19 @@
 import { codeDanger } from '../languages/code'
 import { onlyQueries, sqlDanger } from '../languages/sql'
-import { all, deploys, destroy, dropsData, each, inert, kills, output } from '../rules/basic'
-import { query, write, type Family } from '../rules/basic'
+import { anyOf, withWords } from '../patterns'
+import {
+  all,
+  deploys,
+  destroy,
+  dropsData,
+  each,
+  inert,
+  kills,
+  output,
+  query,
+  write,
+  type Family,
+} from '../rules/basic'
 import type { Call, Rule } from '../rules/call'
 import { cases } from '../rules/cases'
 import { ordinary } from '../rules/unknown'
@@ -56,8 +68,13 @@ const mongo: Rule = (given) => {
     call.options.has('-f', '--file') || call.operands.some(({ text }) => text.endsWith('.js'))
   if (fromFile || call.open) call.destroys("Runs code that isn't shown")
   for (const { text } of scripts) {
-    const drops =
-      /\.(drop\w*|delete\w*|remove|update\w*|replaceOne|findOneAnd\w+|bulkWrite|shutdownServer)\s?\(|\$out\b|\bdropDatabase\b/
+    const drops = anyOf(
+      withWords(
+        /\.(WORD|findOneAnd\w+)\s?\(/,
+        `drop* delete* remove update* replaceOne bulkWrite shutdownServer`,
+      ),
+      /\$out\b|\bdropDatabase\b/,
+    )
     const danger = codeDanger(text)
     if (drops.test(text)) dropsData(call)
     else if (danger) call.destroys(danger)
@@ -90,8 +107,13 @@ const redis: Rule = (given) => {
 
 const migrations: Rule = (call) => {
   const words = textsOf(call.operands)
-  const undoes =
-    /(^|[:_-])(down|undo|revert|redo|drop|reset|rollback|clean|fresh|refresh|force|wipe)([:_A-Z-]|$)|^schema:sync$/
+  const undoes = anyOf(
+    withWords(
+      /(^|[:_-])WORD([:_A-Z-]|$)/,
+      `down undo revert redo drop reset rollback clean fresh refresh force wipe`,
+    ),
+    /^schema:sync$/,
+  )
   const creates = words.some((word) => /(^|:)(create|new|make|generate|add)$/.test(word))
   ordinary(call)
   if ((call.open && words.length === 0) || (!creates && words.some((word) => undoes.test(word))))
@@ -146,7 +168,8 @@ export const databases: Family = {
   ),
   'drizzle-kit': cases({ 'push --force': dropsData, drop: dropsData, '*': ordinary }),
   ...each(
-    'knex sequelize typeorm typeorm-ts-node-commonjs mikro-orm dbmate goose migrate sqlx diesel flyway liquibase node-pg-migrate db-migrate migrate-mongo sqitch',
+    `knex sequelize typeorm typeorm-ts-node-commonjs mikro-orm dbmate goose migrate sqlx diesel
+    flyway liquibase node-pg-migrate db-migrate migrate-mongo sqitch`,
     migrations,
   ),
   atlas: cases({ 'schema apply|clean !--dry-run': dropsData }),

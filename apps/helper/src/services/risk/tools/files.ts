@@ -1,8 +1,18 @@
 import { posix } from 'node:path'
 import { isDatabase } from '../paths/effects'
 import { zoneOf } from '../paths/zones'
-import { all, changesOperands, destroy, each, inert, listsUnder } from '../rules/basic'
-import { output, valued, wrapper, type Family } from '../rules/basic'
+import {
+  all,
+  changesOperands,
+  destroy,
+  each,
+  inert,
+  listsUnder,
+  output,
+  valued,
+  wrapper,
+  type Family,
+} from '../rules/basic'
 import type { Call, Rule } from '../rules/call'
 import { cases } from '../rules/cases'
 import { SOME_NAME, UNKNOWN, withText, type Arg } from '../value'

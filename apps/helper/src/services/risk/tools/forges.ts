@@ -1,12 +1,29 @@
-import { all, configures, destroy, inert, query, showsSecret } from '../rules/basic'
-import { systemInstall, uploads, write, type Family } from '../rules/basic'
+import { anyOf, withWords } from '../patterns'
+import {
+  all,
+  configures,
+  destroy,
+  inert,
+  query,
+  showsSecret,
+  systemInstall,
+  uploads,
+  write,
+  type Family,
+} from '../rules/basic'
 import type { Rule } from '../rules/call'
 import { cases } from '../rules/cases'
 import { alarmIn } from '../rules/verbs'
 import { textsOf, withText } from '../value'
 
-const GRAVE_ENDPOINT =
-  /\/(merges?|releases|deployments|dispatches|secrets|protection|rulesets|collaborators|keys|hooks|transfer|git\/refs|contents)\b|^\/?gists\b|^\/?repos\/[^/]+\/[^/]+$/
+const GRAVE_ENDPOINT = anyOf(
+  withWords(
+    /\/(WORD|git\/refs)\b/,
+    `merges? releases deployments dispatches secrets protection rulesets collaborators keys
+    hooks transfer contents`,
+  ),
+  /^\/?gists\b|^\/?repos\/[^/]+\/[^/]+$/,
+)
 
 const changesForge = destroy('Makes a change on the remote that is hard to undo')
 

@@ -1,12 +1,17 @@
 import { nameOf } from '../findings'
+import { anyOf } from '../patterns'
 import { configures } from '../rules/basic'
 import type { Call, Rule } from '../rules/call'
 import { withText, type Arg } from '../value'
 
-const NAMES_A_COMMAND =
-  /^(core\.(pager|editor|fsmonitor|sshcommand|askpass|gitproxy)|sequence\.editor|diff\.external|pager\..*|interactive\.difffilter|credential\..*helper)$|\.(cmd|command|textconv|driver|clean|smudge|process|program|uploadpack|receivepack)$/
-const ONLY_LOOKS =
-  /^(color|column|log|diff|status|grep|blame|format|pretty|advice|i18n|safe|user|pager|gc)\.|^core\.(pager|quotepath|abbrev|autocrlf|filemode|fsmonitor|whitespace|editor|ignorecase)$/
+const NAMES_A_COMMAND = anyOf(
+  /^(core\.(pager|editor|fsmonitor|sshcommand|askpass|gitproxy)|sequence\.editor|diff\.external|pager\..*|interactive\.difffilter|credential\..*helper)$/,
+  /\.(cmd|command|textconv|driver|clean|smudge|process|program|uploadpack|receivepack)$/,
+)
+const ONLY_LOOKS = anyOf(
+  /^(color|column|log|diff|status|grep|blame|format|pretty|advice|i18n|safe|user|pager|gc)\./,
+  /^core\.(pager|quotepath|abbrev|autocrlf|filemode|fsmonitor|whitespace|editor|ignorecase)$/,
+)
 
 /** Rates one setting, whether it is saved or given for a single run. */
 export function rateSetting(call: Call, name: string, value: Arg | undefined): void {

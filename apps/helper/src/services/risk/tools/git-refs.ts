@@ -1,3 +1,4 @@
+import { anyOf } from '../patterns'
 import { deploys, destroy, dryRun, hook, write } from '../rules/basic'
 import { cases } from '../rules/cases'
 import { wordSet } from '../value'
@@ -8,8 +9,10 @@ export const switches = write('Switches branches')
 
 // `git checkout name` switches to a branch but overwrites a file, and only the name says which.
 const PATH_NAMES = wordSet('src lib app apps packages tests Makefile Dockerfile Gemfile LICENSE')
-const LOOKS_LIKE_PATH =
-  /^\.|^:|^\/|[*?]|\/$|\.(?!(x|v\d+|rc\d*)$)[a-z]\w{0,9}$|^(src|lib|apps?|packages|tests|public|config|scripts|internal|cmd|components)\//i
+const LOOKS_LIKE_PATH = anyOf(
+  /^\.|^:|^\/|[*?]|\/$|\.(?!(x|v\d+|rc\d*)$)[a-z]\w{0,9}$/i,
+  /^(src|lib|apps?|packages|tests|public|config|scripts|internal|cmd|components)\//i,
+)
 
 export const checkout = cases(
   {

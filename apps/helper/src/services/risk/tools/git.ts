@@ -1,6 +1,19 @@
-import { all, configures, destroy, dryRun, hook, inert, output, query } from '../rules/basic'
-import { showsSecret, uploads, wrapper, write, type Family } from '../rules/basic'
-import { lineWrapper } from '../rules/basic'
+import {
+  all,
+  configures,
+  destroy,
+  dryRun,
+  hook,
+  inert,
+  output,
+  query,
+  showsSecret,
+  uploads,
+  wrapper,
+  write,
+  type Family,
+  lineWrapper,
+} from '../rules/basic'
 import type { Rule } from '../rules/call'
 import { cases } from '../rules/cases'
 import { SOME_NAME, withText } from '../value'

@@ -1,3 +1,4 @@
+import { anyOf } from '../patterns'
 import { all, destroy, inert, kills, lineWrapper, write, type Family } from '../rules/basic'
 import type { Rule } from '../rules/call'
 import { cases } from '../rules/cases'
@@ -6,8 +7,11 @@ import { textsOf, type Arg } from '../value'
 const changesAgent = destroy("Changes an agent's settings")
 const types = destroy('Types into a terminal, which could answer a prompt')
 
-const LOOSENS =
-  /dangerous|danger-full-access|bypass|^--(yolo|full-auto|yes-always|allowed-?tools|allow-all\S*|settings)(=|$)|approval_policy|^never$|^(acceptEdits|dontAsk|yolo|-y)$/i
+const LOOSENS = anyOf(
+  /dangerous|danger-full-access|bypass/i,
+  /^--(yolo|full-auto|yes-always|allowed-?tools|allow-all\S*|settings)(=|$)/i,
+  /approval_policy|^never$|^(acceptEdits|dontAsk|yolo|-y)$/i,
+)
 
 const agent = cases({
   'mcp|config|plugin|plugins|features|login|auth list|ls|get|status': write(),
@@ -33,8 +37,8 @@ const tmuxCommand = cases(
       write(),
       lineWrapper('-s -n -t -c -e -x -y -l -F'),
     ),
-    'select-pane|select-window|select-layout|rename-window|rename-session|resize-pane|attach|capture-pane|display-message|wait-for':
-      write(),
+    [`select-pane|select-window|select-layout|rename-window|rename-session|resize-pane|attach|
+      capture-pane|display-message|wait-for`]: write(),
     '': destroy('Changes how tmux behaves'),
   },
   '-t -F -S -E',

@@ -1,3 +1,4 @@
+import { anyOf } from '../patterns'
 import type { Rule } from '../rules/call'
 import { wordSet } from '../value'
 import { archives } from './archives'
@@ -50,8 +51,10 @@ export const FAMILIES = [
   wrappers,
 ]
 
-const VERSIONED =
-  /^(python|pypy|pip|ruby|php|perl|lua|node|gcc|g\+\+|clang|bash|zsh)(?=-?[\d.]+$)|^(mkfs|fsck|newfs)(?=[._])/
+const VERSIONED = anyOf(
+  /^(python|pypy|pip|ruby|php|perl|lua|node|gcc|g\+\+|clang|bash|zsh)(?=-?[\d.]+$)/,
+  /^(mkfs|fsck|newfs)(?=[._])/,
+)
 
 let tools: Map<string, Rule> | undefined
 

@@ -1,6 +1,11 @@
 import { rateCode } from '../languages/code'
-import { all, cleans, configures, deploys, dryRun, each } from '../rules/basic'
 import {
+  all,
+  cleans,
+  configures,
+  deploys,
+  dryRun,
+  each,
   inert,
   installs,
   kills,

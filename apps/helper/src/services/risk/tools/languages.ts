@@ -1,6 +1,12 @@
 import { rateCode } from '../languages/code'
-import { cleans, configures, deploys, destroy, dropsData, dryRun, each } from '../rules/basic'
 import {
+  cleans,
+  configures,
+  deploys,
+  destroy,
+  dropsData,
+  dryRun,
+  each,
   inert,
   installs,
   publishes,

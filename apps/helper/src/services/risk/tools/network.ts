@@ -1,6 +1,17 @@
 import { nameOf } from '../findings'
-import { all, destroy, dryRun, each, hook, inert, leaksSecrets } from '../rules/basic'
-import { query, uploads, valued, type Family } from '../rules/basic'
+import {
+  all,
+  destroy,
+  dryRun,
+  each,
+  hook,
+  inert,
+  leaksSecrets,
+  query,
+  uploads,
+  valued,
+  type Family,
+} from '../rules/basic'
 import type { Call, Rule } from '../rules/call'
 import { cases } from '../rules/cases'
 import { alarmIn } from '../rules/verbs'

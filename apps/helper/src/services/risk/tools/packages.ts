@@ -49,7 +49,7 @@ export const packages: Family = {
     '-S -s|-i !-y|-u': inert,
     '': unlessAsking(systemInstall),
   }),
-  'dnf yum microdnf zypper apk port pkg choco winget scoop': cases({
+  'dnf yum microdnf zypper apk port choco winget scoop': cases({
     'list|info|search|provides|repolist|installed|find|check-update|outdated': query,
     '': unlessAsking(systemInstall),
   }),

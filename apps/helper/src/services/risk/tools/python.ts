@@ -1,7 +1,20 @@
 import { rateCode } from '../languages/code'
 import { zoneOf } from '../paths/zones'
-import { all, cleans, configures, dropsData, dryRun, each, inert, installs } from '../rules/basic'
-import { publishes, query, systemInstall, write, type Family } from '../rules/basic'
+import {
+  all,
+  cleans,
+  configures,
+  dropsData,
+  dryRun,
+  each,
+  inert,
+  installs,
+  publishes,
+  query,
+  systemInstall,
+  write,
+  type Family,
+} from '../rules/basic'
 import type { Rule } from '../rules/call'
 import { cases } from '../rules/cases'
 import { ordinary, targets, warnOfName, unlessAsking } from '../rules/unknown'

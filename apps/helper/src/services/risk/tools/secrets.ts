@@ -7,8 +7,10 @@ import {
   query,
   showsSecret,
   uploads,
+  kills,
+  write,
+  type Family,
 } from '../rules/basic'
-import { kills, write, type Family } from '../rules/basic'
 import type { Rule } from '../rules/call'
 import { cases } from '../rules/cases'
 import { afterDashes } from './wrappers'

@@ -7,8 +7,11 @@ import {
   inert,
   installs,
   kills,
+  systemInstall,
+  uploads,
+  write,
+  type Family,
 } from '../rules/basic'
-import { systemInstall, uploads, write, type Family } from '../rules/basic'
 import { cases } from '../rules/cases'
 
 /** Frameworks, servers and other tools, most of whose subcommands say plainly what they do. */

@@ -1,3 +1,4 @@
+import { anyOf, withWords } from '../patterns'
 import {
   changesOperands,
   configures,
@@ -110,7 +111,14 @@ export const system: Family = {
   }),
   'networksetup systemsetup scutil pmset csrutil spctl fdesetup tmutil mdutil pkgutil nvram update-alternatives':
     asksBy(
-      /^-{0,2}(get|list|status|show|print|dns|proxy|nwi|latest|destinationinfo|pkgs|pkg-info|files|display$|query)|^-[gps]$/,
+      anyOf(
+        withWords(
+          /^-{0,2}WORD/,
+          `get list status show print dns proxy nwi latest destinationinfo pkgs pkg-info files
+        display$ query`,
+        ),
+        /^-[gps]$/,
+      ),
       changesSystem,
     ),
   plistbuddy: (call) => {

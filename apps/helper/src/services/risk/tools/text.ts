@@ -1,7 +1,19 @@
 import { readAwk } from '../languages/awk'
 import { readSed } from '../languages/sed'
-import { all, changesOperands, each, hook, inert } from '../rules/basic'
-import { output, query, reader, showsSecret, valued, write, type Family } from '../rules/basic'
+import {
+  all,
+  changesOperands,
+  each,
+  hook,
+  inert,
+  output,
+  query,
+  reader,
+  showsSecret,
+  valued,
+  write,
+  type Family,
+} from '../rules/basic'
 import type { Call, Rule } from '../rules/call'
 import { cases } from '../rules/cases'
 import { UNKNOWN, isHidden, textsOf, type Arg } from '../value'

@@ -101,6 +101,7 @@ const SUBJECTS = {
       aws logs tail delete-user`,
     destructive: `acme tenants delete 42
       acme --env test drop
+      acme logs purge
       acme migrate --env=production
       kafka-topics.sh --delete --topic a
       python scripts/purge_users.py

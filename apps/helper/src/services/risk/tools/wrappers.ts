@@ -1,5 +1,14 @@
-import { all, destroy, hook, lineWrapper, output, showsSecret } from '../rules/basic'
-import { wrapper, write, type Family } from '../rules/basic'
+import {
+  all,
+  destroy,
+  hook,
+  lineWrapper,
+  output,
+  showsSecret,
+  wrapper,
+  write,
+  type Family,
+} from '../rules/basic'
 import type { Call, Rule } from '../rules/call'
 import { assign } from '../shell/environment'
 import { eitherOf } from '../shell/scope'
@@ -128,7 +137,10 @@ export const wrappers: Family = {
   'strace ltrace dtruss': own('-e -o -p -s -P -u', all(write(), output('-o'))),
   'valgrind xvfb-run proxychains proxychains4 torsocks fakeroot firejail unshare ccache sccache':
     own('-s -n -f --server-args', write()),
-  'sandbox-exec systemd-run dbus-run-session c8 nyc': own('-f -p -r -u --reporter', write()),
+  'sandbox-exec systemd-run dbus-run-session c8 nyc': own(
+    '-f -p -r -u -x --reporter --include --exclude',
+    write(),
+  ),
   'dotenv env-cmd': afterDashes('-e -f -v -c'),
   'watchexec entr': afterDashes('-e -w -i -f --exts --watch'),
   'retry bear': afterDashes('-t -d'),
