@@ -45,6 +45,7 @@ describe('the timeline', () => {
     await desk.rest()
     expect(midway()).toEqual(live())
     expect(await history()).toEqual(live())
+    expect(await readText(phone, sessionId, live()[0]!.id)).toEqual([prompt])
     expect(await readText(phone, sessionId, live()[2]!.id)).toEqual([
       'echo out; exit 3\n\nout\n\n\nExit code 3',
     ])
@@ -127,6 +128,18 @@ describe('sending', () => {
     const shown = (await history()).map(outline).filter((line) => line.startsWith('user: '))
     expect(shown.slice(-texts.length)).toEqual(texts.map((text) => `user: ${text}`))
     expect(await repo.has('x')).toBe(false)
+  })
+
+  test('three messages join a streaming turn in order, though the phone then locks', async () => {
+    const gate = createGate()
+    await desk.send(desk.script([{ say: ['Working', gate, ' on it.'] }]))
+    await gate.reached
+    const texts = ['First', 'Second', 'Third']
+    await Promise.all(texts.map((text) => desk.send(text)))
+    desk.phone.close()
+    gate.open()
+    await expect.poll(() => prompts().slice(-3)).toEqual(texts)
+    await desk.phone.reconnect()
   })
 
   test('leaves a half-typed prompt at the desk alone', async () => {

@@ -136,6 +136,14 @@ test.each([
   expect(lastResult().includes(desk.repo.path)).toBe(granted)
 })
 
+test('permissions granted at the keyboard are credited to it', async () => {
+  const permissions = { network: { enabled: true } }
+  const request = await desk.raise({ tool: 'request_permissions', input: { permissions } })
+  await desk.pane.answer('yes')
+  await desk.rest()
+  expect(desk.stateOf(request).status).toBe('answered_keyboard')
+})
+
 test("an MCP tool shows its arguments, and the keyboard's Cancel is a denial", async () => {
   const request = await desk.raise(mcp('publish', { title: 'News' }))
   expect(request).toMatchObject({

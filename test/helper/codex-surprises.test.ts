@@ -79,6 +79,17 @@ test("the TUI's own timeout on a question is not credited to the keyboard", asyn
   })
 })
 
+test("a denied retry doesn't undo the yes that a command got first", async () => {
+  const asked = { itemId: 'retried', command: 'ls', availableDecisions: ['accept', 'cancel'] }
+  const first = await raise(COMMAND, asked)
+  server.resolve(first.requestId)
+  const retry = await raise(COMMAND, { ...asked, approvalId: 'retry' })
+  server.resolve(retry.requestId)
+  const item = { type: 'commandExecution', id: 'retried', command: 'ls', commandActions: [] }
+  server.notify('item/completed', { turnId: 'turn', item: { ...item, status: 'declined' } })
+  await phone.waitForApproval({ id: first.id, state: { outcome: 'allow' } })
+})
+
 const saveHost = {
   applyNetworkPolicyAmendment: {
     network_policy_amendment: { host: 'example.com', action: 'allow' },

@@ -61,7 +61,6 @@ export class Follower {
       lingers: (thread) => thread.leftRunning.size > 0 && roster.has(thread.sessionId),
       joined: (thread, turn, missedTurns) => {
         if (turn) this.turns.joined(thread, turn, missedTurns)
-        else if (!isBusy(thread)) thread.turn = null
         refresh(thread)
       },
     })

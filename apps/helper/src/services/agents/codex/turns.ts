@@ -5,7 +5,14 @@ import type { Prompts } from './prompts/prompts'
 import type { Connection } from './server/connection'
 import { attempt, ServerError } from './server/errors'
 import { isBusy, isTop, type Thread } from './threads/thread'
-import { entryId, toAgentItems, turnEndEntry, wholeText, type Entry } from './timeline/entry'
+import {
+  entryId,
+  lastingId,
+  toAgentItems,
+  turnEndEntry,
+  wholeText,
+  type Entry,
+} from './timeline/entry'
 import type { Item } from './wire/item'
 import { timeInId, type Turn } from './wire/thread'
 
@@ -37,7 +44,7 @@ export class Turns {
     this.started(thread, turn)
     const items = turn.items.filter((item) => item !== null)
     const entries = items
-      .filter(({ id }) => !MAKESHIFT_ID.test(id))
+      .filter((item) => !MAKESHIFT_ID.test(lastingId(item)))
       .map((item) =>
         this.note(thread, turn.id, item, isRunning(item, turn) ? 'started' : 'completed'),
       )
@@ -48,14 +55,12 @@ export class Turns {
     if (turn.status !== 'inProgress') this.ended(thread, turn)
   }
 
-  started(thread: Thread, { id, startedAt }: Pick<Turn, 'id' | 'startedAt'>): void {
+  started(thread: Thread, { id, startedAt }: Turn): void {
     const at = timeInId(id) ?? startedAt ?? this.parts.host.now()
     thread.turn = { id, startedAt: at, hasItems: false }
   }
 
   item(thread: Thread, turnId: string, item: Item, phase: 'started' | 'completed'): void {
-    // A side chat has no history to take its turn from.
-    if (phase === 'started' && isBusy(thread) && !thread.turn) this.started(thread, { id: turnId })
     this.publish(thread, [this.note(thread, turnId, item, phase)])
   }
 

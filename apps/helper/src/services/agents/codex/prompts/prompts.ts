@@ -56,6 +56,8 @@ export class Prompts {
   opened(thread: Thread, request: ServerRequest): void {
     const requestId = request.id
     if (this.of(thread).some((asked) => asked.requestId === requestId)) return
+    // An item that asks again was allowed the first time, whatever its final status will be.
+    if (request.params.itemId) this.itemRuns(thread, request.params.itemId)
     const shown = showRequest(request, thread, this.connection.serverId, this.host)
     if (shown.card.choices.length === 0) this.connection.emit('unknown', request.name)
     this.asked.set(shown.key, {

@@ -66,7 +66,7 @@ export class Subscriptions {
   }
 
   private async adjust(thread: Thread, subscription: Subscription): Promise<void> {
-    const { id: threadId, record, status, turn } = thread
+    const { id: threadId, status, turn } = thread
     const hasNews = isBusy(thread) || turn !== null || subscription.missedTurns > 0
     // Resuming an unloaded thread would load it again.
     const wanted = status !== 'unloaded' && (hasNews || this.listener.lingers(thread))
@@ -77,8 +77,7 @@ export class Subscriptions {
       return
     }
 
-    const page = record.ephemeral ? null : { limit: 1, itemsView: 'full' }
-    const latestTurn = await patiently(() => this.resume(thread, page))
+    const latestTurn = await patiently(() => this.resume(thread, { limit: 1, itemsView: 'full' }))
     const { missedTurns } = subscription
     Object.assign(subscription, { active: true, missedTurns: 0 })
     this.listener.joined(thread, latestTurn, missedTurns)

@@ -40,9 +40,9 @@ export const isBusy = ({ status }: Thread) => status === 'active' || status === 
 
 export const isTop = ({ id, sessionId }: Thread) => id === sessionId
 
-/** A side chat is a fork that is never saved. */
-export function parentOf({ parentThreadId, forkedFromId, ephemeral }: ThreadRecord): string | null {
-  return parentThreadId ?? (ephemeral ? forkedFromId : null) ?? null
+/** A side chat is a fork that stays open beside its origin. */
+export function parentOf(record: ThreadRecord): string | null | undefined {
+  return record.threadSource === 'tui_side_chat' ? record.forkedFromId : record.parentThreadId
 }
 
 /** Who asks, when that isn't the session itself. */

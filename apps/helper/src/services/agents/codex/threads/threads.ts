@@ -94,8 +94,10 @@ export class Threads {
     if (parentId) await this.read(parentId)
     else if (record.ephemeral) return void this.errands.add(threadId)
 
-    // A sub-agent whose parent can't be read still needs a place for its cards.
-    const thread = createThread(record, this.known.get(parentId ?? '')?.sessionId ?? threadId)
+    const parent = parentId ? this.known.get(parentId) : undefined
+    // A side chat that is resumed by itself is a session like any other.
+    const belongs = parent && (record.parentThreadId || parent.status !== 'unloaded')
+    const thread = createThread(record, belongs ? parent.sessionId : threadId)
     this.known.set(threadId, thread)
     this.listener.found(thread)
   }

@@ -1,5 +1,6 @@
 import { basename } from 'node:path'
 import { shorten } from '@farnod/shared/text'
+import { digest } from '../../../../digest'
 import type { AgentItem } from '../../agent'
 import { unwrapShell } from '../shell-words'
 import type { Item } from '../wire/item'
@@ -23,6 +24,15 @@ const STATUSES = {
 
 /** An item's own id comes from the model, and may repeat in another turn. */
 export const entryId = (turnId: string, itemId: string) => `${turnId}/${itemId}`
+
+export const SENT_PREFIX = 'sent-'
+
+/** Older versions and their threads renumber messages, but keep the id that the sender gave. */
+export function lastingId(item: Item): string {
+  return item.type === 'userMessage' && item.clientId
+    ? SENT_PREFIX + digest(item.clientId)
+    : item.id
+}
 
 export function splitEntryId(id: string): { turnId: string; itemId: string } {
   const [turnId = '', ...rest] = id.split('/')

@@ -3,7 +3,7 @@ import type { Connection } from '../server/connection'
 import { ServerError } from '../server/errors'
 import type { HistoryEntry } from '../wire/calls'
 import { timeInId, type Turn } from '../wire/thread'
-import { entryId, splitEntryId, turnEndEntry, type Entry } from './entry'
+import { entryId, lastingId, SENT_PREFIX, splitEntryId, turnEndEntry, type Entry } from './entry'
 
 const PAGE_SIZE = 50
 // Codex counts each turn's start and end, and items that no timeline shows.
@@ -33,7 +33,8 @@ function toPage(records: HistoryEntry[], earlier: Position | null): Page {
     if (record.type === 'turnCompleted') return turnEndEntry(record.turnId, record, clock)
     if (record.type === 'turnStarted' || !record.item) return []
     const { turnId, item } = record
-    return [{ id: entryId(turnId, item.id), at: Math.max(since, item.startedAtMs ?? clock), item }]
+    const at = Math.max(since, item.startedAtMs ?? clock)
+    return [{ id: entryId(turnId, lastingId(item)), at, item }]
   })
   return { entries, since, earlier }
 }
@@ -116,12 +117,15 @@ export async function readRecordedItem(
   id: string,
 ): Promise<Entry['item'] | null | undefined> {
   const { turnId, itemId } = splitEntryId(id)
+  const search = async () =>
+    (await searchHistory(connection, threadId, 0, (entry) => entry.id === id))?.item
+  if (itemId.startsWith(SENT_PREFIX)) return search()
   try {
     const query = { threadId, turnId, itemIds: [itemId], deferImages: true }
     return (await connection.call('thread/items/read', query)).data[0]?.item
   } catch (error) {
     // Older versions and their threads can't be asked for one item.
     if (!(error instanceof ServerError)) throw error
-    return (await searchHistory(connection, threadId, 0, (entry) => entry.id === id))?.item
+    return search()
   }
 }

@@ -1,5 +1,5 @@
 import type { Item } from '../wire/item'
-import { entryId, type Entry } from './entry'
+import { entryId, lastingId, type Entry } from './entry'
 
 const MAX_CUT_OFF_ITEMS = 100
 const MAX_LIVE_OUTPUT_LENGTH = 1_000_000
@@ -21,7 +21,7 @@ export class Unrecorded {
   }
 
   note(turnId: string, item: Item, phase: 'started' | 'completed', now: number): Entry<Item> {
-    const id = entryId(turnId, item.id)
+    const id = entryId(turnId, lastingId(item))
     const known = this.open.get(id) ?? this.cutOff.find((entry) => entry.id === id)
     const entry = { id, at: known?.at ?? this.place(item.startedAtMs ?? now), item }
     this.cutOff = this.cutOff.filter((other) => other !== known)

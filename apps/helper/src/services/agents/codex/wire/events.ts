@@ -53,6 +53,7 @@ const notificationSchema = z.discriminatedUnion('method', [
 const requestParamsSchema = z.looseObject({
   threadId: z.string(),
   turnId: z.catch(z.nullish(z.string()), null),
+  itemId: z.catch(z.nullish(z.string()), null),
   startedAtMs: z.catch(z.nullish(z.number()), null),
 })
 

@@ -27,6 +27,7 @@ export const threadSchema = z.object({
   preview: text,
   status: statusSchema,
   ephemeral: z.boolean(),
+  threadSource: text,
   parentThreadId: text,
   forkedFromId: text,
   agentNickname: text,
