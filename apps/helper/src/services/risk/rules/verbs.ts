@@ -18,7 +18,7 @@ const ALARMS: [effect: string, verbs: Set<string>][] = [
   [
     'publish or deploy',
     wordSet(
-      'deploy redeploy publish unpublish release promote ship rollout upload push yank submit',
+      'deploy redeploy publish unpublish release promote ship shipit rollout upload push yank submit',
     ),
   ],
   ['stop something', wordSet('kill terminate shutdown reboot poweroff halt drain failover')],

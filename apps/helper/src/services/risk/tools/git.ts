@@ -2,7 +2,6 @@ import {
   all,
   configures,
   destroy,
-  dryRun,
   hook,
   inert,
   output,
@@ -11,7 +10,6 @@ import {
   uploads,
   wrapper,
   write,
-  type Family,
   lineWrapper,
 } from '../rules/basic'
 import type { Rule } from '../rules/call'

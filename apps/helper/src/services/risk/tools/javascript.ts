@@ -138,6 +138,7 @@ export const javascript: Family = {
     eval: (call) => (call.operands[0] ? rateCode(call, call.operands[0]) : call.runs([])),
     run: all(write(), (call) => runsFile(call, call.valued('-c --config', true).operands)),
     task: projectScript,
+    'info $': inert,
     upgrade: systemInstall,
     'fmt --check': inert,
     'add|remove|install|uninstall': install,

@@ -1,7 +1,6 @@
 import { rateCode } from '../languages/code'
 import { zoneOf } from '../paths/zones'
 import {
-  all,
   cleans,
   configures,
   dropsData,
