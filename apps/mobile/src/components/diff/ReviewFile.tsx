@@ -29,12 +29,12 @@ export const ReviewFile = memo(function ReviewFile(props: Props) {
       <View
         style={[
           styles.sides,
-          startsCard && styles.top,
+          startsCard ? styles.top : styles.joined,
           endsCard && styles.bottom,
           { backgroundColor: colors.card, borderColor: colors.outline },
         ]}
       >
-        {!startsCard && <Divider style={styles.rule} />}
+        {!startsCard && <Divider />}
         <Pressable
           role="button"
           aria-expanded={isOpen}
@@ -58,7 +58,8 @@ export const ReviewFile = memo(function ReviewFile(props: Props) {
 
 const styles = StyleSheet.create({
   sides: { borderLeftWidth: stroke.outline, borderRightWidth: stroke.outline, overflow: 'hidden' },
-  rule: { position: 'absolute', left: 0, right: 0 },
+  // The list places rows only to within a pixel, which would break the outline.
+  joined: { marginTop: -stroke.hairline },
   top: {
     borderTopWidth: stroke.outline,
     borderTopLeftRadius: radius.lg,
