@@ -6,7 +6,7 @@ import { sweepNotes } from './notes'
 import type { Places } from './places'
 import { hasPassedOnItsId, isRunning } from './process'
 import { ClaudeSession, sessionIdOf } from './session'
-import { readStatus, statusPath } from './status'
+import { isInTerminal, readStatus, statusPath, type Status } from './status'
 
 // A process that is killed leaves no trace to watch for.
 const LIVENESS_MS = 2000
@@ -49,7 +49,7 @@ export class Discovery {
     const known = this.byPid.get(pid)
     if (known) {
       const same = status
-        ? sessionIdOf(status) === known.id
+        ? sessionIdOf(status) === known.id && isInTerminal(status)
         : existsSync(statusPath(this.places, pid))
       if (same && isRunning(known.status)) {
         known.update(status ?? known.status)
@@ -57,7 +57,8 @@ export class Discovery {
       }
       this.end(known)
     }
-    return status && isRunning(status) && !hasPassedOnItsId(status) ? this.add(status) : undefined
+    if (status?.pid !== pid || !isInTerminal(status)) return undefined
+    return isRunning(status) && !hasPassedOnItsId(status) ? this.add(status) : undefined
   }
 
   private lookAtAll(): void {
@@ -75,7 +76,7 @@ export class Discovery {
     }
   }
 
-  private add(status: ClaudeSession['status']): ClaudeSession {
+  private add(status: Status): ClaudeSession {
     const session = new ClaudeSession(this.host, this.places, status)
     this.byPid.set(status.pid, session)
     this.byId.set(session.id, session)

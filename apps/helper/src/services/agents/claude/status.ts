@@ -24,11 +24,14 @@ export type Status = z.infer<typeof statusSchema>
 
 export const statusPath = (places: Places, pid: number) => join(places.statusFiles, `${pid}.json`)
 
-/** Null for a half-written file, and for runs with no terminal, such as `claude -p`. */
+/** Null for a file that is missing or half written. */
 export function readStatus(places: Places, pid: number): Status | null {
-  const status = parseJson(statusSchema, readSmallFile(statusPath(places, pid)))
-  return status?.kind === 'interactive' && status.entrypoint === 'cli' ? status : null
+  return parseJson(statusSchema, readSmallFile(statusPath(places, pid)))
 }
+
+/** Unlike `claude -p`, the SDK and background sessions. */
+export const isInTerminal = ({ kind, entrypoint }: Status) =>
+  kind === 'interactive' && entrypoint === 'cli'
 
 /** A menu or notice, which belongs to no tool call. */
 export const showsMenu = ({ status, waitingFor }: Status) =>

@@ -9,7 +9,7 @@ import type { Follower } from '../transcript/follower'
 import { subAgentTranscript } from '../transcript/locate'
 import { DeskWatch } from './desk-watch'
 import { HeldPrompt } from './held-prompt'
-import { hidesDialog, judgeByStatus, RECORD_LAG_MS, SILENCE_MS } from './judge'
+import { hidesDialog, judgeByStatus, SILENCE_MS } from './judge'
 import { markShown } from './mark-shown'
 import { traceSchema, type Trace } from './match-call'
 import { OtherDialog } from './other-dialog'
@@ -97,7 +97,14 @@ export class Prompts {
     }
     if (prompt.closed || this.stopped) return call.release()
 
-    prompt.hold(call, request, mayBeGuardedRemoval(request) && !showsPrompt(this.session.status))
+    try {
+      prompt.hold(call, request, mayBeGuardedRemoval(request) && !showsPrompt(this.session.status))
+    } catch (error) {
+      // The card for any other dialog then takes its place.
+      prompt.close({ by: 'agent', reason: 'The helper failed to show it.', outcome: null })
+      this.noteNews()
+      throw error
+    }
     call.onHangUp(() => {
       prompt.noteHangUp(call)
       this.noteNews()
