@@ -17,7 +17,7 @@ async function listeningSockets(port: number): Promise<string[]> {
     .map((columns) => `socket:[${columns[9]}]`)
 }
 
-export async function ttyFromProc(port: number): Promise<string | null> {
+async function ttyFromProc(port: number): Promise<string | null> {
   const sockets = await listeningSockets(port)
   if (sockets.length === 0) return null
   const pids = (await readdir('/proc')).filter((name) => /^\d+$/.test(name))
