@@ -42,6 +42,12 @@ textarea {
   height: var(--phone-height);
 }
 
+/* A covered screen keeps its size, as on a phone. Else its list would draw every row, and lose its place. */
+.page-screen [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .page-side {
   display: none;
 }

@@ -1,7 +1,8 @@
 import type { Locator } from '@playwright/test'
+import { aSession } from '../../dev/fake-link/samples'
 import type { Computer } from '../../dev/rig'
 import { expect, pair, test } from '../support/browser'
-import { shown, storedText } from './machine-steps'
+import { press, shown, storedText } from './machine-steps'
 
 const TEN_MINUTES = 600_000
 
@@ -78,3 +79,30 @@ for (const [side, clockSkewMs] of [
     expect(await secondsWaited(row)).toBeLessThan(300)
   })
 }
+
+test('with 200 sessions Home draws only the rows in reach, and keeps its place under a session', async ({
+  page,
+  computer,
+}) => {
+  const { fingerprint } = await computer.helper.invite()
+  await pair(page, computer)
+  await computer.helper.stop()
+  const sessions = Array.from({ length: 200 }, (_, id) =>
+    aSession({ id: `${id}`, title: `Task ${id}.`, updatedAt: 0 }),
+  )
+  await page.addInitScript(
+    (cache) => localStorage.setItem('farnod.store.sessions', cache),
+    JSON.stringify({ version: 1, value: { [fingerprint]: { ...sessions } } }),
+  )
+  await page.reload()
+
+  const row = page.getByRole('button', { name: 'Task 65.' })
+  await expect(shown(page, "Can't reach the computer")).toBeVisible()
+  await shown(page, '200 sessions on 1 computer').hover()
+  await page.mouse.wheel(0, 4000)
+  await row.click()
+  await press(page, 'Back')
+
+  await expect(row).toBeInViewport()
+  expect(await page.getByRole('button', { name: 'Task' }).count()).toBeLessThan(50)
+})

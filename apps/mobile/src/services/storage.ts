@@ -4,7 +4,7 @@ import type { KeyValueStore } from './device'
 
 const CACHE_DELAY_MS = 2000
 
-export type StoredFormat<T> = {
+type StoredFormat<T> = {
   key: string
   /** Names it in a sentence for the user: "your templates". */
   label: string
@@ -14,12 +14,10 @@ export type StoredFormat<T> = {
   kind: 'user' | 'cache'
 }
 
-export type Slot<T> = {
+type Slot<T> = {
   /** Null when nothing readable is stored. */
   stored: T | null
-  /** False when the write was tried and failed, which the user has then been told. */
-  save(value: T): boolean
-  remove(): void
+  save(value: T): void
 }
 
 export type Storage = ReturnType<typeof createStorage>
@@ -42,7 +40,6 @@ export function createStorage(values: KeyValueStore, report: (message: string) =
     clearTimeout(timer)
     timer = undefined
     delayed.forEach((write) => write())
-    delayed.clear()
   }
 
   /** An unreadable value stays where it is, and the next key in line takes over. */
@@ -61,34 +58,31 @@ export function createStorage(values: KeyValueStore, report: (message: string) =
   }
 
   function open<T>(format: StoredFormat<T>): Slot<T> {
-    if (delayed.has(format.key)) flush()
     const { key, stored } = locate(format)
-    const attempt = (change: () => void) => {
+    let isReported = false
+    function write(value: T) {
       try {
-        change()
-        return true
+        values.write(key, JSON.stringify({ version: format.version, value }))
+        // A failed write stays in line, and is tried again at each flush.
+        delayed.delete(format.key)
+        isReported = false
       } catch {
-        report(`Farnod couldn't save ${format.label}. Free some space before you close the app.`)
-        return false
+        if (!isReported)
+          report(`Farnod couldn't save ${format.label}. Free some space before you close the app.`)
+        isReported = true
       }
     }
     return {
       stored,
       save(value) {
-        const write = () =>
-          attempt(() => values.write(key, JSON.stringify({ version: format.version, value })))
-        if (format.kind === 'cache') timer ??= setTimeout(flush, CACHE_DELAY_MS)
-        else if (write()) {
-          delayed.delete(format.key)
-          return true
+        delayed.set(format.key, () => write(value))
+        if (format.kind === 'cache') {
+          timer ??= setTimeout(flush, CACHE_DELAY_MS)
+        } else {
+          // Retries and heartbeats don't repeat a dismissed notice, but a new edit does.
+          isReported = false
+          write(value)
         }
-        // A failed write waits here too, for another try when the app leaves the foreground.
-        delayed.set(format.key, write)
-        return format.kind === 'cache'
-      },
-      remove() {
-        delayed.delete(format.key)
-        attempt(() => values.remove(key))
       },
     }
   }
