@@ -1,5 +1,5 @@
 export type { AgentPane } from './agent-pane'
-export { PAIRING_CODE, startComputer, type Computer, type ComputerOptions } from './computer'
+export { startComputer, type Computer, type ComputerOptions } from './computer'
 export type { Files } from './files'
 export { createGate, type Gate, type ModelRequest, type Step } from './model/script'
 export type { Pane } from './pane'

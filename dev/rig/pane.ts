@@ -9,8 +9,6 @@ export type PaneOptions = {
   env?: Environment
   columns?: number
   rows?: number
-  /** The name of the tmux session, of which each pane has its own. */
-  sessionName?: string
   /** Flags that pick another tmux server than the default one, such as `['-L', 'work']`. */
   server?: string[]
 }
@@ -35,7 +33,7 @@ export type Pane = {
 }
 
 async function startPane(host: Host, command: string[], options: PaneOptions): Promise<Pane> {
-  const { cwd = host.folders.home, columns = 120, rows = 40, server = [], sessionName } = options
+  const { cwd = host.folders.home, columns = 120, rows = 40, server = [] } = options
   const tmux = (args: string[], input?: string) =>
     host.output('tmux', [...server, ...args], { input })
   const variables = Object.entries(options.env ?? {}).map(([name, value]) => `${name}=${value}`)
@@ -43,7 +41,6 @@ async function startPane(host: Host, command: string[], options: PaneOptions): P
   const ids = await tmux([
     ...['-f', '/dev/null', 'new-session', '-d', '-P', '-F', '#{pane_id} #{session_id} #{pane_pid}'],
     ...['-c', cwd.replaceAll('#', '##'), '-x', String(columns), '-y', String(rows)],
-    ...(sessionName ? ['-s', sessionName] : []),
     ...['env', ...variables, ...command],
   ])
   const [id = '', sessionId = '', pid] = ids.trim().split(' ')

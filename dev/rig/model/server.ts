@@ -39,7 +39,6 @@ function refuse(response: ServerResponse, status: number, message: string) {
 export async function startModel() {
   const director = createDirector()
   const requests: ModelRequest[] = []
-  const refusedHosts: string[] = []
 
   function decide(dialect: Dialect, raw: string): Reply {
     const { purpose, entries } = dialect.read(JSON.parse(raw))
@@ -90,8 +89,7 @@ export async function startModel() {
       else refuse(response, 400, `The script failed: ${String(error)}`)
     })
   })
-  server.on('connect', (request, socket) => {
-    refusedHosts.push(request.url ?? '')
+  server.on('connect', (_request, socket) => {
     socket.on('error', () => {}).end('HTTP/1.1 403 Forbidden\r\n\r\n')
   })
 
@@ -100,8 +98,6 @@ export async function startModel() {
     script: director.script,
     /** What the agents sent in their turns, oldest first. */
     requests,
-    /** The hosts beyond loopback that a program asked for, in vain. */
-    refusedHosts,
     /** Gives the first request whose new prompt matches, or that passes the test. */
     waitForRequest(wanted: Pattern | ((request: ModelRequest) => boolean)) {
       const fits = (request: ModelRequest) =>
