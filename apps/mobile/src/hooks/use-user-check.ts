@@ -23,7 +23,7 @@ function linkRenewed(machineId: string): Promise<void> {
 export function useUserCheck(machineId: string): (reason: string) => Promise<UserCheckResult> {
   const { checkUser } = useDevice()
   return async (reason) => {
-    const result = await checkUser(reason)
+    const result = await checkUser(reason).catch((): UserCheckResult => 'failed')
     if (result === 'passed') await linkRenewed(machineId)
     return result
   }

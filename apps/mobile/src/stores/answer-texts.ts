@@ -1,3 +1,4 @@
+import type { Answer } from '@farnod/shared/schema'
 import * as z from 'zod/mini'
 import { create } from 'zustand'
 import { without } from '../services/records'
@@ -26,6 +27,17 @@ export function keepAnswerTexts(machineId: string, requestId: string, texts: Ans
 export function dropAnswerTexts(machineId: string, requestId: string) {
   const texts = useAnswerTextStore.getState()[machineId]
   if (texts?.[requestId]) useAnswerTextStore.setState({ [machineId]: without(texts, requestId) })
+}
+
+/** Whatever the answer didn't carry stays, such as a typed reply that a picked one outranked. */
+export function dropSentTexts(machineId: string, { id, note, replies = {} }: Answer) {
+  const typed = useAnswerTextStore.getState()[machineId]?.[id] ?? NOTHING_TYPED
+  const unsentNote = typed.note === note ? '' : typed.note
+  const unsentReplies = Object.entries(typed.replies).filter(
+    ([questionId, text]) => text.trim() && !replies[questionId]?.includes(text.trim()),
+  )
+  if (!unsentNote && unsentReplies.length === 0) return dropAnswerTexts(machineId, id)
+  keepAnswerTexts(machineId, id, { note: unsentNote, replies: Object.fromEntries(unsentReplies) })
 }
 
 export function startAnswerTexts({ hub, storage }: Runtime) {

@@ -48,19 +48,22 @@ async function askStates(hub: LinkHub, machineId: string, ids: string[]) {
   // If this fails the link is down, and the conversation shows the outcome once it is back.
   const states = await hub.call(machineId, 'approval.states', { ids }).catch(() => [])
   const known = requestsOn(machineId)
-  const changed = states.flatMap(({ id, state }) =>
-    known[id] ? advanceRequest(known[id], { type: 'snapshot', state }) : [],
-  )
+  const changed = states.flatMap(({ id, state }) => {
+    const request = known[id]
+    // An event that came just behind this reply may have closed the request already.
+    if (!request || (isClosed(request.state) && !isClosed(state))) return []
+    return advanceRequest(request, { type: 'snapshot', state })
+  })
   if (changed.length > 0) put(machineId, changed)
 }
 
 function takeSnapshot(hub: LinkHub, machineId: string, { fleet, hello }: Snapshot) {
   const known = requestsOn(machineId)
   const open = fleet.approvals.map((approval) =>
-    advanceRequest(known[approval.id] ?? toRequest(approval), {
-      type: 'snapshot',
-      state: approval.state,
-    }),
+    advanceRequest(
+      { ...(known[approval.id] ?? toRequest(approval)), ...approval },
+      { type: 'snapshot', state: approval.state },
+    ),
   )
   const openIds = new Set(open.map(({ id }) => id))
   const gone = Object.values(known).filter(({ id, state }) => !isClosed(state) && !openIds.has(id))

@@ -7,7 +7,9 @@ const UNSEEN = [
   String.raw`\u034f|[\u17b4-\u17b5]|[\u180b-\u180f]|[\ufe00-\ufe0f]`,
   String.raw`[\u{1bca0}-\u{1bca3}\u{1d173}-\u{1d17a}\u{e0000}-\u{e0fff}]`,
 ].join('|')
-const CANDIDATES = new RegExp(String.raw`(${UNSEEN})\1{0,9998}|[ \t\n]{4,}`, 'gu')
+const CANDIDATES = new RegExp(String.raw`((?:${UNSEEN}){1,9999})|[ \t\n]{4,}`, 'gu')
+
+const REPEATS = new RegExp(String.raw`([^])\1*`, 'gu')
 
 const CHARACTER_NAMES: Record<string, string> = {
   '\x00': 'NUL',
@@ -22,11 +24,20 @@ const TAB_WIDTH = 4
 const MAX_GAP_WIDTH = 15
 const MAX_INDENT_WIDTH = 32
 const MAX_LINE_BREAKS = 3
+const MAX_NAMED_IN_A_ROW = 8
 
-function nameCharacters(character: string, run: string): string {
+function nameCharacters(run: string): string {
+  const [character = ''] = run
   const code = (character.codePointAt(0) ?? 0).toString(16).toUpperCase().padStart(4, '0')
   const repeats = run.length / character.length
-  return `${CHARACTER_NAMES[character] ?? `U+${code}`}${repeats > 1 ? ` ×${repeats}` : ''}`
+  return `⟨${CHARACTER_NAMES[character] ?? `U+${code}`}${repeats > 1 ? ` ×${repeats}` : ''}⟩`
+}
+
+/** A long mixed run is only counted, or its names would push the rest out of sight. */
+function markUnseen(run: string): string {
+  const repeats = run.match(REPEATS) ?? []
+  if (repeats.length > MAX_NAMED_IN_A_ROW) return `⟨${[...run].length} invisible characters⟩`
+  return repeats.map(nameCharacters).join('')
 }
 
 /** Ordinary indentation stays. Space that could push the rest of a command out of sight does not. */
@@ -49,10 +60,8 @@ export function revealParts(text: string): RevealedPart[] {
       parts.push({ start: position, end, text: text.slice(position, end), form: 'plain' })
     }
   }
-  for (const { 0: run, 1: character, index } of text.matchAll(CANDIDATES)) {
-    const marker = character
-      ? `⟨${nameCharacters(character, run)}⟩`
-      : markBlankSpace(run, index === 0)
+  for (const { 0: run, 1: unseen, index } of text.matchAll(CANDIDATES)) {
+    const marker = unseen ? markUnseen(run) : markBlankSpace(run, index === 0)
     if (marker === null) continue
     addPlain(index)
     position = index + run.length

@@ -7,6 +7,8 @@ test.for([
   ['cat \u202etxt.sh', 'cat ⟨U+202E⟩txt.sh'],
   ['r\u200b\u200bm', 'r⟨U+200B ×2⟩m'],
   ['a\u00a0b\u{e0041}\ud800', 'a⟨U+00A0⟩b⟨U+E0041⟩⟨U+D800⟩'],
+  ['r\u200b\u200c\u200cm', 'r⟨U+200B⟩⟨U+200C ×2⟩m'],
+  [`ls${'\u200b\u{e0041}'.repeat(5)}; rm x`, 'ls⟨10 invisible characters⟩; rm x'],
   [`ls${' '.repeat(300)}; rm x`, 'ls⟨300 spaces⟩; rm x'],
   [`ls${'\t'.repeat(9)}; rm x`, 'ls⟨9 blanks⟩; rm x'],
   [`ls${'\n '.repeat(50)}rm x`, 'ls\n⟨49 blank lines⟩\nrm x'],

@@ -44,6 +44,8 @@ export type Prompt = Pick<ApprovalBody, 'title' | 'command' | 'cwd' | 'denyEffec
     actions: Action[]
     options: PromptOption[]
     openedAt: number
+    /** Set in place of `files` for an edit that `isTooLargeToDiff`. */
+    tooLarge?: boolean
     /** Kept for the adapter, to look the outcome up after a helper restart. */
     memo?: string
   }

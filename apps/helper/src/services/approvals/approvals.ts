@@ -15,6 +15,7 @@ import type { Closing, Prompt } from '../agents/agent'
 import { placeFor } from '../sessions/place'
 import type { Sessions } from '../sessions/sessions'
 import { checkAnswer } from './check-answer'
+import { fitPrompt } from './fit-prompt'
 import { advance, PENDING, type Step } from './progress'
 import { ratePrompt } from './rate-prompt'
 import { isOpen, toApproval, type Request } from './request-journal'
@@ -79,12 +80,12 @@ export class Approvals extends EventEmitter<{ opened: [Request]; changed: [Reque
     return body
   }
 
-  open(prompt: Prompt): void {
+  open(reported: Prompt): void {
+    const prompt = fitPrompt(reported)
     const { key, sessionId, kind, openedAt } = prompt
     const known = this.findByKey(key)
     if (known && !isOpen(known)) return
-    // Whatever an answer means is part of the id, so it can't change under a gesture.
-    const id = digest(key, prompt.command, prompt.cwd, JSON.stringify(prompt.options))
+    const id = this.idFor(prompt)
     if (known && known.id !== id) {
       this.close(key, { by: 'agent', reason: 'The request changed.', outcome: null })
     }
@@ -158,6 +159,16 @@ export class Approvals extends EventEmitter<{ opened: [Request]; changed: [Reque
     }
     const timer = setTimeout(() => this.apply(id, NOT_TAKEN), TAKE_UP_MS).unref()
     return acknowledged.finally(() => clearTimeout(timer))
+  }
+
+  /** Whatever an answer means is part of the id, so it can't change under a gesture. */
+  private idFor({ key, command, cwd, options }: Prompt): string {
+    let id = digest(key, command, cwd, JSON.stringify(options))
+    // A prompt that changes back to an earlier form needs a new card, since that one has closed.
+    for (let used = this.journal.get(id); used && !isOpen(used); used = this.journal.get(id)) {
+      id = digest(id)
+    }
+    return id
   }
 
   private findByKey(key: string): Request | undefined {

@@ -18,7 +18,7 @@ type Props = { machineId: string; request: Request; options: ApprovalOption[]; f
 export function AnswerControls({ machineId, request, options, form }: Props) {
   const answering = useAnswering(machineId, request, form)
   const { stage } = answering
-  const { ref, steady } = useSteadiness()
+  const { ref, steady, unsettle } = useSteadiness()
   const blocked = useLinkBlock(machineId) !== null || statusOf(request) !== 'pending'
   const [rowHeights, setRowHeights] = useState<Record<number, number>>({})
 
@@ -30,8 +30,13 @@ export function AnswerControls({ machineId, request, options, form }: Props) {
   const refusal = request.attempt.status === 'refused' ? request.attempt.message : null
   const problem = (stage.name === 'choosing' && stage.problem) || refusal
   const isOff = ({ effect, input }: Choice) => {
-    const open = stage.name === 'choosing' || (stage.name === 'confirming' && effect === 'deny')
+    const open = stage.name === 'choosing' || effect === 'deny'
     return blocked || !steady || !open || (input === 'replies' && !form.complete)
+  }
+  // Choices come back where the finger just was.
+  function cancel() {
+    answering.cancel()
+    unsettle()
   }
   return (
     <>
@@ -45,7 +50,7 @@ export function AnswerControls({ machineId, request, options, form }: Props) {
                 choice={stage.choice}
                 disabled={blocked || !steady}
                 onConfirm={() => answering.complete(stage.choice)}
-                onCancel={answering.cancel}
+                onCancel={cancel}
               />
             </View>
           ) : (
@@ -75,7 +80,7 @@ export function AnswerControls({ machineId, request, options, form }: Props) {
           form={form}
           disabled={blocked}
           onSend={() => answering.press(stage.choice)}
-          onClose={answering.cancel}
+          onClose={cancel}
         />
       )}
     </>

@@ -15,7 +15,10 @@ import { useCard } from './use-card'
 type Props = { machineId: string; request: Request }
 
 export function FullCard(card: Props) {
-  const { body, absence, form, options, denyEffect } = useCard(card.machineId, card.request)
+  const { body, absence, form, options, denyEffect, cannotAllow } = useCard(
+    card.machineId,
+    card.request,
+  )
   const navigation = useNavigation()
   const { height } = useWindowDimensions()
   return (
@@ -48,7 +51,7 @@ export function FullCard(card: Props) {
           style={{ maxHeight: height / 2 }}
           contentContainerStyle={styles.actions}
         >
-          <RequestStatus {...card} />
+          <RequestStatus {...card} cannotAllow={cannotAllow} />
           {options && <AnswerControls {...card} options={options} form={form} />}
           {isClosed(card.request.state) && (
             <Button label="Done" onPress={() => navigation.goBack()} />

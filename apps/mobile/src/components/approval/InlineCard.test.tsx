@@ -128,6 +128,37 @@ test('a check counts for no other request than its own', async () => {
   expect(answers()).toEqual([])
 })
 
+test('a check that breaks answers nothing, says so, and can be tried again', async () => {
+  const { checks, answers } = await showSettledCard({ tier: 'destructive' })
+  await hold()
+  await act(async () => checks[0](Promise.reject(new Error('No activity'))))
+  expect(answers()).toEqual([])
+  expect(screen.getByText(/Nothing was answered/)).toBeVisible()
+  expect(screen.getByRole('button', { name: 'Hold to allow' })).toBeEnabled()
+})
+
+test('a check that hangs leaves Deny on, and counts for nothing after it', async () => {
+  const { computer, checks, answers } = await showSettledCard({ tier: 'destructive' })
+  computer.reply('approval.answer', () => {
+    throw new Refusal('unavailable', 'Not now.')
+  })
+  await hold()
+  await press('Deny')
+  await act(async () => checks[0]('passed'))
+  expect(answers()).toEqual(['deny'])
+})
+
+test("a double tap on Cancel doesn't hit the choice that takes its place", async () => {
+  const { answers } = await showSettledCard({ tier: 'write' })
+  await press('Allow')
+  await press('Cancel')
+  await press('Deny')
+  expect(answers()).toEqual([])
+  await pass(SETTLE_MS)
+  await press('Deny')
+  expect(answers()).toEqual(['deny'])
+})
+
 test('a screen reader waits as long as a hold, confirms, and is checked', async () => {
   const { checks, answers } = await showSettledCard({ tier: 'destructive' })
   fireEvent(screen.getByRole('button', { name: 'Hold to allow' }), 'accessibilityAction')
@@ -176,4 +207,14 @@ test('a large request offers nothing until all of it has come, then says that it
   expect(screen.getByText(/30,025 characters\. Scroll/)).toBeVisible()
   expect(screen.getByText(/rm -rf last$/)).toBeVisible()
   expect(screen.getByRole('button', { name: 'Allow' })).toBeVisible()
+})
+
+test("a large request that can't be fetched says why, and offers the terminal", async () => {
+  const { computer } = await showSettledCard({ sessionId: 'another' })
+  computer.reply('approval.get', () => {
+    throw new Refusal('too_many', 'The helper is busy.')
+  })
+  await act(async () => computer.emit('approval.opened', anApproval({ id: 'large', body: null })))
+  expect(screen.getByText('The helper is busy.')).toBeVisible()
+  expect(screen.getByRole('button', { name: 'Open the terminal' })).toBeEnabled()
 })

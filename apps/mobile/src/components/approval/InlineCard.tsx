@@ -12,7 +12,7 @@ type Props = { machineId: string; request: Request }
 export function InlineCard(card: Props) {
   const { machineId, request } = card
   const navigation = useNavigation()
-  const { body, absence, form, options, denyEffect } = useCard(machineId, request)
+  const { body, absence, form, options, denyEffect, cannotAllow } = useCard(machineId, request)
   return (
     <RequestFrame
       {...card}
@@ -23,7 +23,7 @@ export function InlineCard(card: Props) {
       ) : (
         <Text tone="soft">{absence}</Text>
       )}
-      <RequestStatus {...card} />
+      <RequestStatus {...card} cannotAllow={cannotAllow} />
       {options && <AnswerControls {...card} options={options} form={form} />}
       {denyEffect && (
         <Text variant="small" tone="soft">

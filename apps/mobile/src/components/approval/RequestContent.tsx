@@ -1,9 +1,9 @@
 import type { ApprovalBody } from '@farnod/shared/schema'
 import { reveal } from '@farnod/shared/text'
 import { statusOf, type Request } from '../../services/request'
-import { FileDiff } from '../diff/FileDiff'
 import { Banner, Text } from '../ui'
 import { CommandText } from './CommandText'
+import { EditedFiles, FILES_A_STEP } from './EditedFiles'
 import { QuestionField } from './QuestionField'
 import { RequestFacts } from './RequestFacts'
 import type { AnswerForm } from './use-answer-form'
@@ -20,7 +20,10 @@ type Props = {
 export function RequestContent({ machineId, request, body, form, layout }: Props) {
   const { tier, kind } = request
   const repeatsBelow = [
-    body.files.map(({ path }) => path).join('\n'),
+    body.files
+      .slice(0, FILES_A_STEP)
+      .map(({ path }) => path)
+      .join('\n'),
     body.questions.map(({ text }) => text).join('\n'),
   ].includes(body.command)
 
@@ -31,10 +34,8 @@ export function RequestContent({ machineId, request, body, form, layout }: Props
           {reveal(body.title)}
         </Text>
       )}
-      {!repeatsBelow && <CommandText body={body} tier={tier} />}
-      {body.files.map((file, index) => (
-        <FileDiff key={index} file={file} />
-      ))}
+      {!repeatsBelow && <CommandText text={body.command} reasons={body.reasons} tier={tier} />}
+      <EditedFiles files={body.files} />
       {(layout === 'full' || kind !== 'question' || body.details.length > 0) && (
         <RequestFacts machineId={machineId} request={request} body={body} layout={layout} />
       )}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useSession } from '../../hooks/use-session'
 import type { Request } from '../../services/request'
 import { Span, Text } from '../ui'
+import { CommandText, scrolls } from './CommandText'
 import { Fact } from './Fact'
 import { ReasonList } from './ReasonList'
 
@@ -27,6 +28,14 @@ export function RequestFacts({
   const agentReason = body.agentReason ? `“${reveal(body.agentReason)}”` : null
   const asksOnly = kind === 'question' || kind === 'other'
   const reasons = asksOnly ? [] : body.reasons.filter((reason) => reason.tier === tier)
+  const details = body.details.filter(({ text }) => !scrolls(text))
+  const longDetails = body.details
+    .filter(({ text }) => scrolls(text))
+    .map(({ label, text }, index) => (
+      <Fact key={index} label={reveal(label)}>
+        <CommandText text={text} tier={tier} />
+      </Fact>
+    ))
 
   if (layout === 'inline') {
     return (
@@ -34,7 +43,7 @@ export function RequestFacts({
         <Text selectable variant="code" tone="soft">
           {reveal(body.cwd)}
         </Text>
-        {body.details.map(({ label, text }, index) => (
+        {details.map(({ label, text }, index) => (
           <Text key={index} variant="small" tone="soft">
             {reveal(label)}:{' '}
             <Span font="code" tone="ink">
@@ -42,6 +51,7 @@ export function RequestFacts({
             </Span>
           </Text>
         ))}
+        {longDetails}
         {tier !== 'read' && reasons.length > 0 && <ReasonList reasons={reasons} variant="small" />}
         {agentReason && (
           <Text variant="small" tone="soft">
@@ -54,7 +64,7 @@ export function RequestFacts({
 
   return (
     <>
-      {[{ label: 'Working directory', text: body.cwd }, ...body.details].map(
+      {[{ label: 'Working directory', text: body.cwd }, ...details].map(
         ({ label, text }, index) => (
           <Fact key={index} label={reveal(label)}>
             <Text selectable variant="code">
@@ -63,6 +73,7 @@ export function RequestFacts({
           </Fact>
         ),
       )}
+      {longDetails}
       {reasons.length > 0 && (
         <Fact label={REASON_LABELS[tier]}>
           <ReasonList reasons={reasons} variant="body" />

@@ -12,10 +12,10 @@ import { Outcome } from './Outcome'
 import { StatusLine } from './StatusLine'
 import { UnsentText } from './UnsentText'
 
-type Props = { machineId: string; request: Request }
+type Props = { machineId: string; request: Request; cannotAllow: boolean }
 
 /** Says where a request stands, unless it simply waits for an answer. */
-export function RequestStatus({ machineId, request }: Props) {
+export function RequestStatus({ machineId, request, cannotAllow }: Props) {
   const { sessionId } = request
   const navigation = useNavigation()
   const phoneId = useMachine(machineId)?.phoneId
@@ -33,11 +33,13 @@ export function RequestStatus({ machineId, request }: Props) {
   }
 
   const words = describeOpen(request, phoneId, { down, block })
-  if (!words) return null
+  const needsDialog = statusOf(request) === 'fallback_keyboard' || cannotAllow
+  const offersTerminal = needsDialog && !block && hasTerminal
+  if (!words && !offersTerminal) return null
   return (
     <View role="status" aria-live="polite" style={styles.status}>
-      <StatusLine words={words} variant="body" />
-      {statusOf(request) === 'fallback_keyboard' && !block && hasTerminal && (
+      {words && <StatusLine words={words} variant="body" />}
+      {offersTerminal && (
         <Button
           label="Open the terminal"
           icon="console"

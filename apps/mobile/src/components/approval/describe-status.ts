@@ -22,7 +22,7 @@ export function describeOpen(
   const ours = attempt.status === 'sending' || (state.status === 'answering' && !theirs)
   if (attempt.status === 'lost' || (ours && link.down)) return atKeyboard(UNCONFIRMED)
   if (state.status === 'fallback_keyboard') return atKeyboard(state.reason)
-  if (link.down) return atKeyboard('Nothing was answered from this phone.')
+  if (link.down) return atKeyboard("This phone can't answer, or tell whether it still waits.")
   if (ours) return { icon: 'timer-sand', title: 'Sending your answer…', detail: null }
   if (theirs) return { icon: 'cellphone', title: 'Another phone is answering…', detail: null }
   return link.block ? { icon: 'timer-sand', title: link.block, detail: null } : null

@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react'
+import { useIsFocused } from '@react-navigation/native'
+import { useCallback, useEffect, useRef, useState } from 'react'
 import type { View } from 'react-native'
 
 /** About the time that a finger needs to stop once the eye has seen a change. */
@@ -12,24 +13,34 @@ export function noteLayoutShift() {
   listeners.forEach((listener) => listener())
 }
 
-/** Says whether a view has been in its place for a moment. The user's own scrolling isn't a move. */
+/**
+ * Says whether a view has been in sight and in its place for a moment. The user's own scrolling
+ * isn't a move.
+ */
 export function useSteadiness() {
   const ref = useRef<View>(null)
+  const inSight = useIsFocused()
   const [steady, setSteady] = useState(false)
+  const settling = useRef<ReturnType<typeof setTimeout>>(undefined)
+
+  const unsettle = useCallback(() => {
+    setSteady(false)
+    clearTimeout(settling.current)
+    settling.current = setTimeout(() => setSteady(true), SETTLE_MS)
+  }, [])
 
   useEffect(() => {
+    if (!inSight) return
     const measure = () => ref.current?.getBoundingClientRect().top ?? 0
     let top = measure()
-    let settling = setTimeout(() => setSteady(true), SETTLE_MS)
     let following: ReturnType<typeof setTimeout> | undefined
+    settling.current = setTimeout(() => setSteady(true), SETTLE_MS)
 
     const check = () => {
       const newTop = measure()
       if (Math.abs(newTop - top) < 2) return
       top = newTop
-      setSteady(false)
-      clearTimeout(settling)
-      settling = setTimeout(() => setSteady(true), SETTLE_MS)
+      unsettle()
     }
     // A list follows its new content with a scroll a few frames later.
     const onShift = () => {
@@ -40,10 +51,11 @@ export function useSteadiness() {
     listeners.add(onShift)
     return () => {
       listeners.delete(onShift)
-      clearTimeout(settling)
+      clearTimeout(settling.current)
       clearTimeout(following)
+      setSteady(false)
     }
-  }, [])
+  }, [inSight, unsettle])
 
-  return { ref, steady }
+  return { ref, steady, unsettle }
 }

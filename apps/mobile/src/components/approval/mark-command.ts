@@ -1,5 +1,6 @@
 import type { Span } from '@farnod/shared/schema'
 import { revealParts } from '@farnod/shared/text'
+import { safeCut } from '../diff/line-segments'
 
 /** `cause` gave the request its tier, and `marker` stands for something that would be unseen. */
 export type Stretch = { text: string; form: 'plain' | 'cause' | 'marker' }
@@ -42,4 +43,17 @@ export function toBlocks(stretches: Stretch[]): Stretch[][] {
     }
   }
   return blocks
+}
+
+/** Cuts a text into parts that are marked only once they come into view. */
+export function toPages(text: string): Span[] {
+  const pages: Span[] = []
+  for (let start = 0; start < text.length;) {
+    const rest = text.slice(start, start + MAX_BLOCK_LENGTH + 1)
+    const cut = rest.lastIndexOf('\n') + 1 || safeCut(rest, MAX_BLOCK_LENGTH)
+    const end = start + (rest.length > MAX_BLOCK_LENGTH ? cut : rest.length)
+    pages.push({ start, end })
+    start = end
+  }
+  return pages
 }

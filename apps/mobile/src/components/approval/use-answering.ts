@@ -5,7 +5,7 @@ import { useLinkState } from '../../hooks/use-link'
 import { useRuntime } from '../../hooks/use-runtime'
 import { useUserCheck } from '../../hooks/use-user-check'
 import { statusOf, type Request } from '../../services/request'
-import { dropAnswerTexts } from '../../stores/answer-texts'
+import { dropSentTexts } from '../../stores/answer-texts'
 import { sendAnswer } from '../../stores/approvals'
 import type { Choice } from './choices'
 
@@ -51,7 +51,7 @@ export function useAnswering(
     const answer = { id: request.id, optionId, ...(input && { [input]: inputs[input] }) }
     const state = await sendAnswer(hub, machineId, answer)
     const taken = state?.status === 'answered_app' && state.chosenOptionId === optionId
-    if (taken && input) dropAnswerTexts(machineId, request.id)
+    if (taken) dropSentTexts(machineId, answer)
     device.playHaptic(taken ? 'success' : 'failure')
   }
 
@@ -71,6 +71,7 @@ export function useAnswering(
     cancel: () => setStage(CHOOSING),
     /** A tap, or a screen reader's activation. */
     press(choice: Choice) {
+      currentCheck.current = null
       const needsNote = choice.input === 'note' && stage.name !== 'noting'
       if (needsNote) setStage({ name: 'noting', choice })
       else if (choice.gesture === 'tap') void send(choice)

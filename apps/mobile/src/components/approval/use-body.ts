@@ -23,5 +23,6 @@ export function useBody(machineId: string, { id, body, state }: Request) {
     })
   }, [hub, machineId, id, wanted, state.status])
 
-  return { body: body ?? fetched, absence: refusal ?? (connected ? LOADING : NEEDS_LINK) }
+  const absence = refusal ?? (connected ? LOADING : NEEDS_LINK)
+  return { body: body ?? fetched, absence, refused: refusal !== null }
 }

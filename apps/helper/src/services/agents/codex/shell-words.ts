@@ -1,10 +1,13 @@
+import { MAX_CARD_LENGTH } from '../../approvals/fit-prompt'
+
 // Codex holds a command as a list of arguments, and sends it quoted for a POSIX shell.
 
 const SYSTEM_SHELL = /^(\/usr|\/usr\/local|\/opt\/homebrew)?\/bin\/(sh|bash|zsh)$/
 const SCRIPT_FLAGS = ['-c', '-lc']
 
-/** The arguments, or null if the text holds anything but literal words. */
+/** The arguments, or null if the text holds anything but literal words or is too long to show. */
 export function splitWords(command: string): string[] | null {
+  if (command.length > MAX_CARD_LENGTH) return null
   const piece = /([\w+./:@\]=,%-]+)|'([^']*)'|"([^"\\$`]*(?:\\["\\$`][^"\\$`]*)*)"|( )(?=[^ ])/y
   const words = ['']
   while (piece.lastIndex < command.length) {

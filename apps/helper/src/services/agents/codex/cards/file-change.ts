@@ -1,6 +1,7 @@
 import { relative } from 'node:path'
 import type { DiffFile } from '@farnod/shared/schema'
 import * as z from 'zod/mini'
+import { isTooLargeToDiff } from '../../../approvals/fit-prompt'
 import { diffFromPatch, diffTexts } from '../../../diff/diff-texts'
 import type { Action, Grant } from '../../../risk/subject'
 import type { FileChange } from '../wire/item'
@@ -56,6 +57,7 @@ export function fileChangeCard(
     { id: 'acceptForSession', effect: 'allow', ...forSession },
     { id: 'cancel', effect: 'deny', label: REDIRECT },
   ] as const
+  const tooLarge = isTooLargeToDiff(item.changes.map(({ diff }) => diff).join(''))
   return {
     kind: 'edit',
     title: item.changes.length === 1 ? 'Make this edit?' : 'Make these edits?',
@@ -64,7 +66,8 @@ export function fileChangeCard(
     actions,
     agentReason: reason,
     details: detail('Also allowed to', grantRoot && `Write to ${grantRoot} for this session`),
-    files: item.changes.map((change) => toDiff(change, name)),
+    tooLarge,
+    files: tooLarge ? [] : item.changes.map((change) => toDiff(change, name)),
     choices: offers.map((offer) => choice(offer, { decision: offer.id })),
     denyEffect: `No file changes. ${ENDS_TURN}`,
     witness: itemId,
