@@ -1,61 +1,13 @@
-import { execFile, spawn } from 'node:child_process'
+import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import * as fs from 'node:fs'
-import { connect, createServer } from 'node:net'
-import { tmpdir } from 'node:os'
+import { connect } from 'node:net'
 import { join } from 'node:path'
 import { text } from 'node:stream/consumers'
 import { decodeQR } from 'qr/decode.js'
-import { afterAll, afterEach, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest'
-import { bundleHelper } from '../../apps/helper/bundle.mjs'
+import { expect, onTestFinished, test } from 'vitest'
 import { readSettings } from '../../apps/helper/src/settings'
-import { startComputer, type Computer } from '../../dev/rig'
-import { connectPhone, opener } from '../support/phone'
-
-// The released helper, built into a folder far from any node_modules.
-const outside = fs.mkdtempSync(join(tmpdir(), 'farnod-built-'))
-const program = join(outside, 'farnod.mjs')
-
-let computer: Computer
-let env: Record<string, string>
-let homes = 0
-
-beforeAll(async () => {
-  computer = await startComputer({ helper: false })
-  await bundleHelper(join(import.meta.dirname, '../../apps/helper/src/main.ts'), program)
-})
-afterAll(async () => {
-  await computer.stop()
-  fs.rmSync(outside, { recursive: true })
-})
-beforeEach(() => {
-  const FARNOD_HOME = join(computer.folders.home, `state-${++homes}`)
-  env = { ...computer.env, FARNOD_HOME, FARNOD_HOST: '127.0.0.1', FARNOD_PORT: '0' }
-})
-afterEach(() => farnod('stop'))
-
-function run(file: string, args: string[], more = {}) {
-  return new Promise<{ code: unknown; stdout: string; stderr: string }>((resolve) =>
-    execFile(file, args, { env: { ...env, ...more }, cwd: outside }, (error, stdout, stderr) =>
-      resolve({ code: error?.code ?? 0, stdout, stderr }),
-    ),
-  )
-}
-const farnod = (line: string, more = {}) =>
-  run(process.execPath, [program, ...line.split(' ')], more)
-const json = async (line: string) => JSON.parse((await farnod(`${line} --json`)).stdout)
-const stateFile = (name: string) => join(env.FARNOD_HOME!, name)
-
-async function pairWith({ host, port, code, fingerprint }, phoneName = 'Test phone') {
-  const request = { addresses: [{ host, port }], code, fingerprint, phoneName }
-  const phone = await connectPhone(
-    { host, port },
-    await opener.pair(request, AbortSignal.timeout(30_000)),
-  )
-  onTestFinished(phone.close)
-  await phone.call('hello', {})
-  return phone
-}
+import { computer, env, farnod, json, outside, pairWith, program, stateFile } from './built-helper'
 
 test('start, status and stop, each safe to repeat', async () => {
   expect(await farnod('status')).toMatchObject({
@@ -83,20 +35,6 @@ test('start, status and stop, each safe to repeat', async () => {
   expect(await farnod('stop')).toMatchObject({ code: 0, stdout: 'The helper has stopped.\n' })
   expect(await json('status')).toEqual({ running: false })
   expect(await farnod('stop')).toMatchObject({ code: 0, stdout: 'The helper is not running.\n' })
-})
-
-test('after a crash, several starts at once leave one helper with the same key and phones', async () => {
-  const { credentials } = await pairWith(await json('pair'))
-  const before = await json('status')
-  process.kill(before.pid, 'SIGKILL')
-  await expect.poll(() => json('status')).toEqual({ running: false })
-
-  const starts = await Promise.all([farnod('start'), farnod('start'), farnod('start')])
-  const after = await json('status')
-  for (const start of starts) expect(start.stdout).toContain(`port ${after.port}.`)
-  expect(after.fingerprint).toBe(before.fingerprint)
-  const phone = await connectPhone({ host: '127.0.0.1', port: after.port }, credentials)
-  expect(await phone.call('sessions.list', {})).toEqual({ sessions: [], approvals: [] })
 })
 
 test('pair shows a QR code that a scanner reads, and reports the phone as text', async () => {
@@ -156,64 +94,6 @@ test('phones lists, and unpair takes a name as typed or an id, running or not', 
   const { stdout } = await farnod('phones')
   expect(stdout.match(/Pixel/g)).toHaveLength(1)
   expect(stdout).not.toContain(id)
-})
-
-test('a busy port is named by start and by doctor', async () => {
-  const taken = createServer().listen(0, '127.0.0.1')
-  await once(taken, 'listening')
-  onTestFinished(() => void taken.close())
-  const FARNOD_PORT = String(taken.address().port)
-  expect(await farnod('start', { FARNOD_PORT })).toMatchObject({
-    code: 1,
-    stderr: `Port ${FARNOD_PORT} is in use. Stop the program that has it, or set FARNOD_PORT to a free one.\n`,
-  })
-  expect((await farnod('doctor', { FARNOD_PORT })).stdout).toMatch(
-    /problem +Port +Port \d+ is in use/,
-  )
-  expect((await farnod('start')).code).toBe(0)
-})
-
-test.for(['identity.json', 'phones.json'])('a damaged %s is reported and kept', async (name) => {
-  await pairWith(await json('pair'))
-  await farnod('stop')
-  const whole = fs.readFileSync(stateFile(name), 'utf8')
-  fs.writeFileSync(stateFile(name), whole.slice(0, 40))
-  expect(await farnod('start')).toMatchObject({
-    code: 1,
-    stderr: expect.stringContaining(`${name} is damaged`),
-  })
-  expect(fs.readFileSync(stateFile(name), 'utf8')).toBe(whole.slice(0, 40))
-
-  // As an editor on Windows would save the mended file.
-  fs.writeFileSync(stateFile(name), `\ufeff${whole.trim()}\r\n`)
-  await farnod('start')
-  expect((await json('status')).phones).toHaveLength(1)
-})
-
-test('a damaged journal entry is reported and kept, and the helper runs', async () => {
-  fs.mkdirSync(stateFile('requests'), { recursive: true })
-  fs.writeFileSync(stateFile('requests/cut.json'), '{"version":1,')
-  expect(await farnod('start')).toMatchObject({
-    code: 0,
-    stdout: expect.stringContaining('cut.json is damaged'),
-  })
-  expect(fs.readFileSync(stateFile('requests/cut.json'), 'utf8')).toBe('{"version":1,')
-})
-
-test('when a file can only be half written, the pairing is refused and the others stay', async () => {
-  await farnod('start')
-  await farnod('stop')
-  // A limit on file size cuts a write short just as a full disk does.
-  await run('sh', ['-c', 'ulimit -f 1; exec "$@"', 'sh', process.execPath, program, 'start'])
-  let paired = 0
-  const pairUntilFull = async () => {
-    for (; paired < 10; paired++) await pairWith(await json('pair'))
-  }
-  await expect(pairUntilFull()).rejects.toMatchObject({ code: 'not_saved' })
-  expect(paired).toBeGreaterThan(0)
-  await farnod('stop')
-  await farnod('start')
-  expect((await json('status')).phones).toHaveLength(paired)
 })
 
 test('the local socket takes no answers', async () => {

@@ -10,6 +10,7 @@ const FILE_ADVICE: Record<string, string> = {
   ENOSPC: 'the disk is full. Free some space and try again',
   EDQUOT: 'your disk quota is used up. Free some space and try again',
   EACCES: "permission was denied. Check the folder's owner and mode",
+  ENOTDIR: 'part of that path is a file. Name a folder instead',
   EROFS: 'the file system is read-only',
 }
 

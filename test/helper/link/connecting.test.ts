@@ -1,7 +1,6 @@
 import { networkInterfaces } from 'node:os'
 import { createIdentity } from '@farnod/shared/crypto'
 import { describe, expect, test, vi } from 'vitest'
-import { Problem } from '../../../apps/helper/src/problem'
 import { openPhones } from '../../../apps/helper/src/storage/phones'
 import { connectAt, opener, startLocalLink, takeOverTimers } from './local-link'
 import { deadAddress, openRawSocket, startGoBetween } from './sockets'
@@ -74,7 +73,9 @@ describe('keys', () => {
     const helper = await startLocalLink()
     const credentials = await helper.pair()
     const mendDisk = helper.breakDisk()
-    expect(() => helper.unpair(credentials.hello.phoneId)).toThrow(Problem)
+    expect(() => helper.unpair(credentials.hello.phoneId)).toThrow(
+      /only until the helper stops.*phones\.json/,
+    )
     mendDisk()
     await expect(helper.connect(credentials)).rejects.toMatchObject({ code: 'unpaired' })
   })

@@ -1,13 +1,17 @@
 import { once } from 'node:events'
+import { existsSync, rmSync } from 'node:fs'
 import { createServer } from 'node:net'
+import { join } from 'node:path'
 import { Command } from 'commander'
 import { readStatus } from '../control/client'
+import type { Status } from '../control/messages'
 import { describeListenError } from '../link/server'
 import { Problem } from '../problem'
 import { pluginState } from '../services/agents/claude/plugin'
 import { checkPrograms, type Finding } from '../services/checkup/programs'
 import { readSettings, type Settings } from '../settings'
 import { readIdentity } from '../storage/identity'
+import { writeJsonFile } from '../storage/json-file'
 import { openPhones } from '../storage/phones'
 import type { Surroundings } from '../surroundings'
 import { asText, columns, EXIT_CODES, say } from './output'
@@ -17,13 +21,15 @@ export function doctorCommand({ now }: Surroundings): Command {
     .description('check what the helper needs, and say how to mend each problem')
     .action(async () => {
       const settings = readSettings()
-      const findings = [
-        ...(await checkPrograms()),
-        await check('Plugin', () => checkPlugin(settings)),
-        await check('State', () => checkState(settings, now)),
-        await check('Port', () => checkPort(settings)),
-        await check('Helper', () => checkHelper(settings)),
-      ]
+      const status = readStatus(settings)
+      const checks = await Promise.all([
+        checkPrograms(),
+        check('Plugin', () => checkPlugin(settings)),
+        check('State', () => checkState(settings, now)),
+        check('Port', async () => checkPort(settings, await status.catch(() => null))),
+        check('Helper', async () => checkHelper(await status)),
+      ])
+      const findings = checks.flat()
       say(
         ...columns(findings.map(({ verdict, subject, text }) => [verdict, subject, asText(text)])),
       )
@@ -50,11 +56,15 @@ function checkPlugin(settings: Settings): string {
 function checkState({ stateFolder }: Settings, now: () => number): string {
   readIdentity(stateFolder)
   openPhones(stateFolder, now)
+  if (existsSync(stateFolder)) {
+    const probe = join(stateFolder, 'write-check')
+    writeJsonFile(probe, {})
+    rmSync(probe, { force: true })
+  }
   return stateFolder
 }
 
-async function checkPort(settings: Settings): Promise<string> {
-  const status = await readStatus(settings)
+async function checkPort(settings: Settings, status: Status | null): Promise<string> {
   if (status) return `The helper listens on ${status.port}`
   const probe = createServer().listen(settings.port, settings.host ?? undefined)
   await once(probe, 'listening').catch((error: unknown) => {
@@ -64,8 +74,7 @@ async function checkPort(settings: Settings): Promise<string> {
   return `${settings.port} is free`
 }
 
-async function checkHelper(settings: Settings): Promise<string> {
-  const status = await readStatus(settings)
+function checkHelper(status: Status | null): string {
   if (!status) return 'Not running. `farnod start` starts it.'
   if (status.problems.length > 0) throw new Problem(status.problems.join(' '))
   return `Running, version ${status.version}`

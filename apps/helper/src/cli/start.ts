@@ -1,14 +1,13 @@
 import { Command } from 'commander'
 import { reportToStarter, startInBackground } from '../control/background'
 import { readStatus } from '../control/client'
-import type { Status } from '../control/messages'
 import { serveInThisProcess } from '../control/serve'
 import { Problem } from '../problem'
 import { installPlugin } from '../services/agents/claude/plugin'
 import { readSettings, type Settings } from '../settings'
 import type { Surroundings } from '../surroundings'
 import { HELPER_VERSION } from '../version'
-import { say } from './output'
+import { asText, say } from './output'
 
 export function startCommand(surroundings: Surroundings): Command {
   return new Command('start')
@@ -17,29 +16,38 @@ export function startCommand(surroundings: Surroundings): Command {
     .action(async ({ foreground }: { foreground?: true }) => {
       const settings = readSettings()
       if (!foreground) return say(...(await ensureRunning(settings)))
+      const { link, problems } = await serveInThisProcess(settings, surroundings)
+      // Only now: a start that fails must not turn the plugin away from a helper that runs.
       const pluginNews = placePlugin(settings)
-      const status = await serveInThisProcess(settings, surroundings)
-      say(...describeStart(status), ...pluginNews)
-      reportToStarter(status)
+      const news = [`The helper is listening on port ${link.port}.`, ...problems(), ...pluginNews]
+      say(...news.map(asText))
+      reportToStarter({ news })
     })
 }
 
 /** Starts the helper in the background unless it runs, and gives the lines that say so. */
 export async function ensureRunning(settings: Settings): Promise<string[]> {
+  const running = await describeRunning(settings)
+  if (running) return running
+  const report = await startInBackground(settings)
+  if ('news' in report) return report.news.map(asText)
+
+  // A start that lost to another one at the same moment has a running helper all the same.
+  const winner = await describeRunning(settings)
+  if (winner) return winner
+  throw new Problem(report.problem)
+}
+
+async function describeRunning(settings: Settings): Promise<string[] | null> {
   const running = await readStatus(settings)
-  if (running && running.version !== HELPER_VERSION) {
+  if (!running) return null
+  if (running.version !== HELPER_VERSION) {
     return [
       `The helper is already running as version ${running.version}.`,
       `Run \`farnod stop\`, then \`farnod start\`, to change to ${HELPER_VERSION}.`,
     ]
   }
-  const pluginNews = placePlugin(settings)
-  if (running) return [`The helper is already running on port ${running.port}.`, ...pluginNews]
-  return [...describeStart(await startInBackground(settings)), ...pluginNews]
-}
-
-function describeStart({ port, problems }: Status): string[] {
-  return [`The helper is listening on port ${port}.`, ...problems]
+  return [`The helper is already running on port ${running.port}.`, ...placePlugin(settings)]
 }
 
 /** Codex needs no plugin, so failing to place it doesn't stop the helper. */

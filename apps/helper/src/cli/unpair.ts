@@ -1,6 +1,6 @@
 import type { PhoneRef } from '@farnod/shared/schema'
 import { Command } from 'commander'
-import { askHelper } from '../control/client'
+import { askHelper, readStatus } from '../control/client'
 import { doneSchema } from '../control/messages'
 import { Problem } from '../problem'
 import { readSettings } from '../settings'
@@ -17,11 +17,13 @@ export function unpairCommand({ now }: Surroundings): Command {
     .argument('<phone...>', 'its id or name, from `farnod phones`')
     .action(async (words: string[]) => {
       const settings = readSettings()
-      const phones = openPhones(settings.stateFolder, now)
-      const phone = findPhone(phones.list(), words.join(' '))
+      const stored = () => openPhones(settings.stateFolder, now)
+      // A running helper knows whom it lets in, whatever has become of the file.
+      const phones = (await readStatus(settings))?.phones ?? stored().list()
+      const phone = findPhone(phones, words.join(' '))
       const exchange = await askHelper(settings, { do: 'unpair', phoneId: phone.id })
       if (exchange) await exchange.reply(doneSchema)
-      else phones.remove(phone.id)
+      else stored().remove(phone.id)
       say(`${asText(phone.name)} is unpaired, and can no longer reach this computer.`)
     })
 }

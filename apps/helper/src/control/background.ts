@@ -1,19 +1,20 @@
 import { fork } from 'node:child_process'
 import { once } from 'node:events'
-import { openSync, renameSync, statSync } from 'node:fs'
-import { join } from 'node:path'
+import { openSync } from 'node:fs'
+import * as z from 'zod/mini'
+import { logPathIn } from '../log'
 import { fileProblem, Problem } from '../problem'
 import { settingsAsEnv, type Settings } from '../settings'
 import { ensurePrivateFolder } from '../storage/private-folder'
-import { readStatus } from './client'
-import { failureSchema, statusSchema, type Status } from './messages'
+import { failureSchema } from './messages'
 
-const MAX_LOG_BYTES = 1_000_000
+const startReportSchema = z.union([z.object({ news: z.array(z.string()) }), failureSchema])
+type StartReport = z.infer<typeof startReportSchema>
 
 /** Runs `start --foreground` apart from this terminal, and waits for it to listen or fail. */
-export async function startInBackground(settings: Settings): Promise<Status> {
+export async function startInBackground(settings: Settings): Promise<StartReport> {
   ensurePrivateFolder(settings.stateFolder)
-  const logPath = join(settings.stateFolder, 'helper.log')
+  const logPath = logPathIn(settings.stateFolder)
   const logFile = openLog(logPath)
   const child = fork(process.argv[1] ?? '', ['start', '--foreground'], {
     cwd: '/',
@@ -25,22 +26,17 @@ export async function startInBackground(settings: Settings): Promise<Status> {
   if (child.connected) child.disconnect()
   child.unref()
 
-  // A start that lost to another one at the same moment has a running helper all the same.
-  const status = statusSchema.safeParse(word).data ?? (await readStatus(settings))
-  if (status) return status
-  const failure = failureSchema.safeParse(word).data
-  throw new Problem(failure?.problem ?? `The helper stopped while starting. See ${logPath}.`)
+  const report = startReportSchema.safeParse(word).data
+  return report ?? { problem: `The helper stopped while starting. See ${logPath}.` }
 }
 
 /** The child's half: does nothing unless `startInBackground` made this process. */
-export function reportToStarter(word: Status | { problem: string }): void {
-  if (process.connected) process.send?.(word)
+export function reportToStarter(report: StartReport): void {
+  if (process.connected) process.send?.(report)
 }
 
 function openLog(path: string): number {
   try {
-    const size = statSync(path, { throwIfNoEntry: false })?.size ?? 0
-    if (size > MAX_LOG_BYTES) renameSync(path, `${path}.old`)
     return openSync(path, 'a', 0o600)
   } catch (error) {
     throw fileProblem('write', path, error)

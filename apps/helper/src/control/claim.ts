@@ -1,6 +1,9 @@
 import { once } from 'node:events'
+import { statSync, watch } from 'node:fs'
 import { rm } from 'node:fs/promises'
 import type { Server } from 'node:net'
+import { dirname } from 'node:path'
+import { logFault } from '../log'
 import { errorCode, fileProblem } from '../problem'
 import { connectIfListening } from './client'
 
@@ -22,6 +25,18 @@ export async function claimSocket(server: Server, path: string): Promise<boolean
     return await tryListening(server, path)
   } finally {
     await unlock()
+  }
+}
+
+/** Calls back when the socket's file is gone, as when its folder is deleted or moved. */
+export function onClaimLost(path: string, listener: () => void): void {
+  const inode = () => statSync(path, { throwIfNoEntry: false })?.ino
+  const claimed = inode()
+  if (claimed === undefined) return listener()
+  try {
+    watch(dirname(path), () => inode() === claimed || listener())
+  } catch (error) {
+    logFault('watching the control socket', error)
   }
 }
 

@@ -12,6 +12,7 @@ import {
   type ControlRequest,
   type Status,
 } from './messages'
+import { readProcessId } from './process-id'
 
 const REPLY_WAIT_MS = 15_000
 
@@ -27,6 +28,12 @@ export async function connectIfListening(path: string): Promise<Socket | null> {
   }
 }
 
+function hangProblem(settings: Settings): Problem {
+  const id = readProcessId(settings)
+  const remedy = id === null ? 'End its process' : `End it with \`kill -9 ${id}\``
+  return new Problem(`The helper does not respond. ${remedy}, which harms no agent, and try again.`)
+}
+
 /** Null when no helper runs. */
 export async function askHelper(settings: Settings, request: ControlRequest) {
   checkFolderIsOurs(settings.socketFolder)
@@ -35,9 +42,8 @@ export async function askHelper(settings: Settings, request: ControlRequest) {
 
   const closed = new Promise((resolve) => socket.once('close', resolve))
   const lines = createInterface({ input: socket })[Symbol.asyncIterator]()
-  const silent = new Problem('The helper does not respond. End its process, then start it again.')
-  socket.setTimeout(REPLY_WAIT_MS, () => socket.destroy(silent))
-  socket.once('data', () => socket.setTimeout(0))
+  const patience = setTimeout(() => socket.destroy(hangProblem(settings)), REPLY_WAIT_MS).unref()
+  socket.once('data', () => clearTimeout(patience))
   socket.write(`${JSON.stringify(request)}\n`)
 
   return {
@@ -45,13 +51,15 @@ export async function askHelper(settings: Settings, request: ControlRequest) {
     async reply<T>(schema: z.ZodMiniType<T>): Promise<T> {
       const stopped = new Problem('The helper has stopped.')
       const line = await lines.next().catch((error: unknown) => {
-        throw error === silent ? silent : stopped
+        throw error instanceof Problem ? error : stopped
       })
       if (line.done) throw stopped
       const reply: unknown = JSON.parse(line.value)
       const failure = failureSchema.safeParse(reply)
       if (failure.success) throw new Problem(failure.data.problem)
-      return schema.parse(reply)
+      const parsed = schema.safeParse(reply)
+      if (parsed.success) return parsed.data
+      throw new Problem('Another version of the helper runs. Run `farnod stop`, then try again.')
     },
   }
 }

@@ -9,8 +9,7 @@ import type { Settings } from '../settings'
 export const controlSocketPath = (settings: Settings) => join(settings.socketFolder, 'helper.sock')
 
 export const controlRequestSchema = z.discriminatedUnion('do', [
-  z.object({ do: z.enum(['status', 'stop', 'pair']) }),
-  z.object({ do: z.literal('pairAndWait') }),
+  z.object({ do: z.enum(['status', 'stop', 'pair', 'pairAndWait']) }),
   z.object({ do: z.literal('unpair'), phoneId: z.string() }),
 ])
 export type ControlRequest = z.infer<typeof controlRequestSchema>

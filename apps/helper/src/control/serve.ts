@@ -1,13 +1,15 @@
-import { startHelper } from '../helper'
-import { log, logFault } from '../log'
+import { startHelper, type Helper } from '../helper'
+import { boundLogFile, log, logFault, logPathIn } from '../log'
 import { Problem } from '../problem'
 import { AGENT_FACTORIES } from '../services/agents/adapters'
 import type { Settings } from '../settings'
 import { ensurePrivateFolder } from '../storage/private-folder'
 import type { Surroundings } from '../surroundings'
-import { claimSocket } from './claim'
-import { controlSocketPath, type Status } from './messages'
-import { createControlServer, statusOf, type Controlled } from './server'
+import { HELPER_VERSION } from '../version'
+import { claimSocket, onClaimLost } from './claim'
+import { controlSocketPath } from './messages'
+import { noteProcessId } from './process-id'
+import { createControlServer, type Controlled } from './server'
 
 const CLOSE_WAIT_MS = 3000
 
@@ -15,30 +17,31 @@ const CLOSE_WAIT_MS = 3000
 export async function serveInThisProcess(
   settings: Settings,
   surroundings: Surroundings,
-): Promise<Status> {
+): Promise<Helper> {
   ensurePrivateFolder(settings.stateFolder)
   ensurePrivateFolder(settings.socketFolder)
+  boundLogFile(logPathIn(settings.stateFolder))
 
+  const socketPath = controlSocketPath(settings)
   const server = createControlServer(() => starting)
-  const starting = claimSocket(server, controlSocketPath(settings)).then(
-    async (claimed): Promise<Controlled> => {
-      if (!claimed) throw new Problem('The helper is already running. `farnod stop` ends it.')
-      const helper = await startHelper(settings, surroundings, AGENT_FACTORIES)
-      let stopping = false
-      const exit = () => {
-        server.close()
-        process.exit(0)
-      }
-      const stop = () => {
-        if (stopping) return
-        stopping = true
-        log('Stopping')
-        setTimeout(exit, CLOSE_WAIT_MS)
-        void helper.close().finally(exit)
-      }
-      return { helper, stop }
-    },
-  )
+  const starting = claimSocket(server, socketPath).then(async (claimed): Promise<Controlled> => {
+    if (!claimed) throw new Problem('The helper is already running. `farnod stop` ends it.')
+    noteProcessId(settings)
+    const helper = await startHelper(settings, surroundings, AGENT_FACTORIES)
+    let stopping = false
+    const exit = () => {
+      server.close()
+      process.exit(0)
+    }
+    const stop = () => {
+      if (stopping) return
+      stopping = true
+      log('Stopping')
+      setTimeout(exit, CLOSE_WAIT_MS)
+      void helper.close().finally(exit)
+    }
+    return { helper, stop }
+  })
 
   const { helper, stop } = await starting.catch((error: unknown) => {
     server.close()
@@ -49,5 +52,12 @@ export async function serveInThisProcess(
   process.on('uncaughtException', (error) => logFault('serving', error))
   // Nor must a log that can't be written, as on a full disk.
   process.stderr.on('error', () => {})
-  return statusOf(helper)
+  // It would go on serving phones that no command could list or unpair. An orderly stop would write
+  // into the folder that is being deleted.
+  onClaimLost(socketPath, () => {
+    log(`Stopping, since ${socketPath} is gone`)
+    process.exit(0)
+  })
+  log(`Started, version ${HELPER_VERSION}`)
+  return helper
 }

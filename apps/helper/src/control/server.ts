@@ -26,7 +26,7 @@ export function createControlServer(controlled: () => Promise<Controlled>): Serv
   })
 }
 
-export function statusOf({ link, phones, fleet, problems }: Helper): Status {
+function statusOf({ link, phones, fleet, problems }: Helper): Status {
   const connectedIds = link.connectedPhoneIds()
   const { sessions, approvals } = fleet()
   return {

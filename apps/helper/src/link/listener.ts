@@ -82,7 +82,12 @@ export async function startLink(options: LinkOptions): Promise<Link> {
 
   function revoke(phoneId: string): void {
     door.bar(phoneId)
-    phones.remove(phoneId)
+    try {
+      phones.remove(phoneId)
+    } catch (error) {
+      if (!(error instanceof Problem)) throw error
+      throw new Problem(`The phone is cut off, but only until the helper stops. ${error.message}`)
+    }
     log(`Phone ${phoneId} unpaired`)
   }
 
