@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises'
 import { acceptPairing, createIdentity, readGreeting, startPairing } from '@farnod/shared/crypto'
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { createLinkHub } from '../../../apps/mobile/src/services/link/create-link-hub'
@@ -170,11 +171,30 @@ test('pairing finds the computer behind dead addresses and another helper', asyn
   const addresses = [
     await deadAddress('silent'),
     await deadAddress('refusing'),
+    await serveWebSockets(() => undefined),
     ...other.addresses(),
     ...helper.addresses(),
   ]
   const { address } = await pairAt(addresses, { fingerprint: helper.fingerprint })
   expect(address.port).toBe(helper.port)
+})
+
+test('many slow addresses of one computer use one try between them', async () => {
+  const helper = await startLocalLink()
+  helper.openPairing()
+  let greetings = 0
+  const slow = await startGoBetween(helper.port, {
+    phone(frame, index) {
+      if (index === 0) greetings++
+      return delay(100, [frame])
+    },
+  })
+  takeOverTimers()
+  const attempt = pairAt(Array(8).fill(slow))
+  vi.advanceTimersByTime(4_000)
+
+  expect(await faultOf(attempt)).toBe('paired')
+  expect(greetings).toBe(1)
 })
 
 test.each([

@@ -1,5 +1,6 @@
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { createLinkHub } from '../../../apps/mobile/src/services/link/create-link-hub'
+import { createLinkOpener } from '../../../apps/mobile/src/services/link/link-opener'
 import { startComputer } from '../../../dev/rig'
 import { opener, pairAt, startLocalLink, takeOverTimers } from './local-link'
 import { deadAddress, serveWebSockets } from './sockets'
@@ -27,6 +28,14 @@ test('the hub follows a real helper through a reset, a crash and `farnod unpair`
 
   await Promise.all([reach('unpaired'), helper.cli(['unpair', credentials.hello.phoneId])])
   await expect(hub.call('studio', 'sessions.list', {})).rejects.toMatchObject({ code: 'not_sent' })
+})
+
+test('a reported host that is no URL never reaches the socket', async () => {
+  const Socket = vi.fn()
+  const addresses = ['my mac.local', 'fe80::1%en0', '(none)'].map((host) => ({ host, port: 1 }))
+  const attempt = createLinkOpener(Socket).open(addresses, {}, new AbortController().signal)
+  await expect(attempt).rejects.toMatchObject({ code: 'unreachable' })
+  expect(Socket).not.toHaveBeenCalled()
 })
 
 test('a silent address is given up after five seconds', async () => {

@@ -6,9 +6,12 @@ import type { Wire } from './wire'
 /** The helper itself said so, and would say the same at its other addresses. */
 const FINAL_FAULTS: LinkFaultCode[] = ['unpaired', 'wrong_code', 'no_code']
 
-export type Handshake<Proof, Result> = {
-  /** How long each address has to itself before the next one starts too. */
-  headStartMs: number
+/** How long each address has to itself before the next one is dialled too. */
+const HEAD_START_MS = 100
+
+type Handshake<Proof, Result> = {
+  /** How long an open socket waits for each greeting that is ahead of it. */
+  patienceMs: number
   /** Makes sure that the right helper answers. It may run at several addresses at once. */
   greet(wire: Wire): Promise<Proof>
   /** Runs once, where `greet` succeeded first. */
@@ -25,6 +28,7 @@ export function raceAddresses<Proof, Result>(
   return new Promise((resolve, reject) => {
     const wires: Wire[] = []
     const failures = new Map<number, LinkFault>()
+    const greeting = new Set<number>()
     let started = 0
     let isRacing = true
     let timer: ReturnType<typeof setTimeout> | undefined
@@ -53,6 +57,10 @@ export function raceAddresses<Proof, Result>(
         const wire = dial(address)
         wires.push(wire)
         await wire.opened()
+        const wait = greeting.size * handshake.patienceMs
+        greeting.add(index)
+        if (wait > 0) await new Promise<void>((resume) => setTimeout(resume, wait))
+        if (!isRacing) return
         const proof = await handshake.greet(wire)
         if (!isRacing) return
         hasWon = true
@@ -63,6 +71,7 @@ export function raceAddresses<Proof, Result>(
         if (!isRacing && !hasWon) return
         const fault = error instanceof LinkFault ? error : faults.unreachable(address)
         if (hasWon || FINAL_FAULTS.includes(fault.code)) return fail(fault)
+        greeting.delete(index)
         failures.set(index, fault)
         if (failures.size === addresses.length) giveUp()
         else startNext()
@@ -73,7 +82,7 @@ export function raceAddresses<Proof, Result>(
       clearTimeout(timer)
       const address = addresses[started]
       if (!address) return
-      timer = setTimeout(startNext, handshake.headStartMs)
+      timer = setTimeout(startNext, HEAD_START_MS)
       void run(address, started++)
     }
 

@@ -153,6 +153,12 @@ test('measures a clock ten minutes apart, unmoved by a delayed heartbeat', async
   expect(health.studio).toMatchObject({ clockOffset: -600_000, heardAt: Date.now() })
 })
 
+test.each([3_600_000, -3_600_000])('follows a clock that is set by %i ms at once', async (jump) => {
+  const link = await attempt().succeed()
+  link.beat(-jump)
+  expect(health.studio).toMatchObject({ state: 'connected', clockOffset: jump })
+})
+
 test('tries the last good address first, then the given and the learned ones', async () => {
   await attempt().succeed({ learned: [OFFICE, VPN, HOME] })
   hub.wake()

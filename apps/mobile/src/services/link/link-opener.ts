@@ -16,9 +16,8 @@ import { faults } from './faults'
 import { openSealedLink } from './sealed-link'
 import { openWire, type WebSocketConstructor, type Wire } from './wire'
 
-const CONNECTING_HEAD_START_MS = 100
-// Longer, since each address that reaches the helper uses one of the code's five tries.
-const PAIRING_HEAD_START_MS = 500
+// Each greeting uses one of the code's five tries, and many addresses can open at the same moment.
+const PAIRING_PATIENCE_MS = 2_000
 
 async function exchangeGreetings(wire: Wire, request: Uint8Array): Promise<Greeting> {
   wire.send(request)
@@ -89,7 +88,7 @@ export function createLinkOpener(WebSocketClass: WebSocketConstructor): LinkOpen
         dial,
         request.addresses,
         {
-          headStartMs: PAIRING_HEAD_START_MS,
+          patienceMs: PAIRING_PATIENCE_MS,
           greet: (wire) => greetWithCode(wire, request),
           finish: (wire, exchange) => introducePhone(wire, exchange, request.phoneName),
         },
@@ -100,7 +99,7 @@ export function createLinkOpener(WebSocketClass: WebSocketConstructor): LinkOpen
         dial,
         addresses,
         {
-          headStartMs: CONNECTING_HEAD_START_MS,
+          patienceMs: 0,
           greet: (wire) => greetAsPaired(wire, credentials),
           finish: openSealedLink,
         },

@@ -126,8 +126,11 @@ export class MachineLink {
 
   private hear(helperTime: number): void {
     const heardAt = Date.now()
-    // Delay on the way only ever lowers a sample, so the highest is the truest.
-    this.clockSamples = [...this.clockSamples, helperTime - heardAt].slice(-CLOCK_SAMPLES)
+    const sample = helperTime - heardAt
+    // Delay on the way only ever lowers a sample, so the highest is the truest. A drop that no live
+    // link explains means that a clock was set.
+    const comparable = this.clockSamples.filter((older) => older - sample < OFFLINE_AFTER_MS)
+    this.clockSamples = [...comparable, sample].slice(-CLOCK_SAMPLES)
     const clockOffset = Math.max(...this.clockSamples)
     clearTimeout(this.silenceTimer)
     this.silenceTimer = setTimeout(() => this.goStale(), STALE_AFTER_MS)

@@ -29,7 +29,7 @@ function tidy(text: string): string {
     .toLowerCase()
 }
 
-function findHostFault(host: string): string | null {
+export function findHostFault(host: string): string | null {
   if (host === '') return `Enter the computer's address, such as ${EXAMPLE}.`
   if (host.length > MAX_HOST_LENGTH) return 'That is too long for an address.'
   if (/\s/.test(host)) return `An address has no spaces in it. It looks like ${EXAMPLE}.`

@@ -1,6 +1,7 @@
 import { HANDSHAKE_TIMEOUT_MS } from '@farnod/shared/link'
 import { formatAddress, type Address } from '@farnod/shared/schema'
 import { faults } from './faults'
+import { findHostFault } from './pairing-input'
 
 const CONNECT_TIMEOUT_MS = 5_000
 
@@ -28,6 +29,8 @@ export type Wire = {
 }
 
 export function openWire(WebSocketClass: WebSocketConstructor, address: Address): Wire {
+  // A computer can report any host name, and on Android a malformed URL throws in native code.
+  if (findHostFault(address.host.toLowerCase())) throw faults.unreachable(address)
   const socket = new WebSocketClass(`ws://${formatAddress(address)}`)
   const unread: Uint8Array[] = []
   let state: 'opening' | 'open' | 'closed' = 'opening'
