@@ -3,9 +3,10 @@ import { auditBundle } from './audit-bundle'
 
 const audit = (id, code = '') =>
   auditBundle(`var __webpack_modules__ = ({
-    "./index.js": (function () {}),
-    "${id}": (function (module, exports, __webpack_require__) { ${code} }),
-  })`)
+"./index.js": (function () {}),
+"${id}": (function (module, exports, __webpack_require__) { ${code} }),
+});
+// The module cache`)
 
 test.each([
   ['structuredClone', 'const copy = structuredClone(module)'],

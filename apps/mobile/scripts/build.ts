@@ -1,6 +1,7 @@
-// Makes both release bundles and compiles them to bytecode, as Xcode and Gradle would.
-import { readFileSync, rmSync, statSync } from 'node:fs'
+// Makes both release bundles, and has Hermes compile them. Xcode and Gradle make their own.
+import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs'
 import { createRequire } from 'node:module'
+import { tmpdir } from 'node:os'
 import { dirname, join, relative } from 'node:path'
 import type { StatsCompilation } from '@rspack/core'
 import {
@@ -30,6 +31,7 @@ async function bundle(platform: Platform) {
   rmSync(folder, { recursive: true, force: true })
   await reactNative('bundle', {
     platform,
+    config: join(import.meta.dirname, 'rspack.config.mjs'),
     dev: 'false',
     minify: 'false',
     'bundle-output': bundlePath(platform),
@@ -51,9 +53,14 @@ async function compile(platform: Platform) {
 
   const hermesc = createRequire(REACT_NATIVE).resolve(`hermes-compiler/hermesc/${folder}/hermesc`)
   const bytecode = `${bundlePath(platform)}.hbc`
-  await run(hermesc, ['-emit-binary', '-O', '-w', '-out', bytecode, bundlePath(platform)])
+  // Nothing runs this bytecode, and optimising it is most of the compiler's work.
+  await run(hermesc, ['-emit-binary', '-O0', '-w', '-out', bytecode, bundlePath(platform)])
   announce(bytecode)
 }
+
+// Where sharing-loader.mjs passes files from one bundler to the other.
+const transforms = mkdtempSync(join(tmpdir(), 'farnod-transforms-'))
+process.env.FARNOD_TRANSFORMS = transforms
 
 await Promise.all(
   PLATFORMS.map(async (platform) => {
@@ -66,3 +73,4 @@ await Promise.all(
     }
   }),
 )
+rmSync(transforms, { recursive: true })

@@ -12,6 +12,15 @@ export type BundledModule = {
 
 const GLOBAL_OBJECTS = new Set(['global', 'globalThis', 'self', 'window'])
 
+// A cut in the wrong place leaves text that doesn't parse, so nothing goes unread.
+const MODULE_TABLE = /^var __webpack_modules__ = \(\{$(.*)^\}\);\n\/\/ The module cache$/ms
+const ENTRY_START = /^(?="\.[^"\n]*": \(function )/m
+const PLAIN_SCRIPT = {
+  configFile: false,
+  browserslistConfigFile: false,
+  sourceType: 'script',
+} as const
+
 function memberName({ node }: NodePath): string | null {
   const isMember = node.type === 'MemberExpression' || node.type === 'OptionalMemberExpression'
   return isMember && !node.computed && node.property.type === 'Identifier'
@@ -45,21 +54,32 @@ function readModule(id: string, factory: NodePath): BundledModule {
   return module
 }
 
-/** Splits a bundle into its modules, which rspack.config.mjs keys by their paths. */
-export function readModules(bundle: string): BundledModule[] {
+/** Most entries are in both platforms' bundles, and are read once. */
+const readEntries = new Map<string, BundledModule[]>()
+
+function readEntry(entry: string): BundledModule[] {
+  const known = readEntries.get(entry)
+  if (known) return known
+
   const modules: BundledModule[] = []
-  const program = parseSync(bundle, { configFile: false, sourceType: 'script' })
+  const program = parseSync(`({${entry}\n})`, PLAIN_SCRIPT)
   if (program) {
     traverse(program, {
       ObjectProperty(factory) {
-        const { key, value } = factory.node
-        if (key.type === 'StringLiteral' && value.type === 'FunctionExpression') {
-          modules.push(readModule(key.value, factory))
-        }
+        const { key } = factory.node
+        if (key.type === 'StringLiteral') modules.push(readModule(key.value, factory))
         factory.skip()
       },
     })
   }
+  readEntries.set(entry, modules)
+  return modules
+}
+
+/** Splits a bundle into its modules, which rspack.config.mjs keys by their paths. */
+export function readModules(bundle: string): BundledModule[] {
+  const table = MODULE_TABLE.exec(bundle)?.[1] ?? ''
+  const modules = table.split(ENTRY_START).flatMap(readEntry)
   if (!modules.some(({ path }) => path === 'apps/mobile/index.js')) {
     throw new Error('The bundle does not name its modules by their paths.')
   }

@@ -19,7 +19,15 @@ export function run(program: string, args: string[]): Promise<string> {
   })
 }
 
+/** Babel makes much short-lived garbage, which Node's default leaves too little room for. */
+const ROOMY_HEAP = '--max-semi-space-size=64'
+
 export function reactNative(command: string, options: Record<string, string> = {}) {
   const flags = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value])
-  return run(process.execPath, [join(dirname(REACT_NATIVE), 'cli.js'), command, ...flags])
+  return run(process.execPath, [
+    ROOMY_HEAP,
+    join(dirname(REACT_NATIVE), 'cli.js'),
+    command,
+    ...flags,
+  ])
 }
