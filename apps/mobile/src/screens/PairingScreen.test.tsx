@@ -54,7 +54,7 @@ test.each([
   await openPairing(device)
   await type(address, code)
 
-  expect(screen.getByText(message)).toBeVisible()
+  expect(await screen.findByText(message)).toBeVisible()
   expect(screen.getByLabelText('Address')).toHaveDisplayValue(address)
   expectNothingStored(device)
 })

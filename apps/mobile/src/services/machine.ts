@@ -4,6 +4,7 @@ import type { Credentials, Snapshot } from './link/daemon-link'
 import type { Parsed } from './link/pairing-input'
 
 const MAX_NAME_LENGTH = 60
+const MAX_REPORTED_ADDRESSES = 16
 
 export const machineSchema = z.object({
   /** A machine is its key's fingerprint. */
@@ -17,6 +18,7 @@ export const machineSchema = z.object({
   /** The one that the user gave. */
   address: addressSchema,
   lastGoodAddress: addressSchema,
+  /** The newest first. Those of earlier networks stay, for a laptop that goes back there. */
   reportedAddresses: z.array(addressSchema),
   pairedAt: z.number(),
 })
@@ -25,13 +27,14 @@ export type Machine = z.infer<typeof machineSchema>
 type Contact = Omit<Snapshot, 'fleet'>
 
 /** What every connection tells afresh. */
-export function factsOf({ address, hello }: Contact) {
+export function factsOf({ address, hello }: Contact, known: Machine | undefined) {
+  const reported = uniqueAddresses([...hello.addresses, ...(known?.reportedAddresses ?? [])])
   return {
     os: hello.os,
     helperVersion: hello.version,
     phoneId: hello.phoneId,
     lastGoodAddress: address,
-    reportedAddresses: hello.addresses,
+    reportedAddresses: reported.slice(0, MAX_REPORTED_ADDRESSES),
   } satisfies Partial<Machine>
 }
 
@@ -47,7 +50,7 @@ export function pairedMachine(
     pairedAt: known?.pairedAt ?? now,
     helperKey: pairing.helperKey,
     address: pairing.address,
-    ...factsOf(pairing),
+    ...factsOf(pairing, known),
   }
 }
 

@@ -2,6 +2,7 @@ import type { Address } from '@farnod/shared/schema'
 import * as z from 'zod/mini'
 import { create } from 'zustand'
 import type { PairingRequest } from '../services/link/daemon-link'
+import { retryAfterNetworkPrompt } from '../services/link/network-prompt'
 import {
   addressesOf,
   factsOf,
@@ -31,7 +32,9 @@ export function startMachines({ hub, storage }: Runtime) {
     schema: z.record(z.string(), machineSchema),
     kind: 'user',
   })
-  hub.on('link.opened', (machineId, snapshot) => update(machineId, factsOf(snapshot)))
+  hub.on('link.opened', (machineId, snapshot) =>
+    update(machineId, factsOf(snapshot, useMachineStore.getState()[machineId])),
+  )
   hub.on('machine.forgotten', (machineId) =>
     useMachineStore.setState((machines) => without(machines, machineId), true),
   )
@@ -66,7 +69,9 @@ export type PairingInput = Omit<PairingRequest, 'phoneName'>
 
 export async function pairMachine(runtime: Runtime, input: PairingInput, signal: AbortSignal) {
   const { device, hub } = runtime
-  const pairing = await device.linkOpener.pair({ ...input, phoneName: device.deviceName }, signal)
+  const pairing = await retryAfterNetworkPrompt(() =>
+    device.linkOpener.pair({ ...input, phoneName: device.deviceName }, signal),
+  )
   const { fingerprint, helperKey, secretKey } = pairing
   await device.keyVault.write(keyName(fingerprint), secretKey)
 

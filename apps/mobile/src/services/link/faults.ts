@@ -15,7 +15,7 @@ export const faults = {
   unreachable: (address?: Address) =>
     new LinkFault(
       'unreachable',
-      `Can't reach the computer${address ? ` at ${formatAddress(address)}` : ''}. Check that the helper is running, and that this phone is on the same Wi-Fi or private network.`,
+      `Can't reach the computer${address ? ` at ${formatAddress(address)}` : ''}. Check that the helper is running, that this phone is on the same Wi-Fi or private network, and that Farnod may use the local network.`,
     ),
   notAHelper: (address: Address) =>
     new LinkFault(
