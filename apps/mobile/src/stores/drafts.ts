@@ -5,7 +5,12 @@ import { without } from '../services/records'
 import type { Runtime } from '../services/runtime'
 import { sessionKey, withoutMachine, type SessionIds } from '../services/session-key'
 
-const draftSchema = z.object({ text: z.string(), comment: z.nullable(commentAnchorSchema) })
+const draftSchema = z.object({
+  text: z.string(),
+  comment: z.nullable(commentAnchorSchema),
+  /** Set as it is sent. If the app dies just then, sending it again makes no second message. */
+  id: z.optional(z.string()),
+})
 export type Draft = z.infer<typeof draftSchema>
 
 const stateSchema = z.record(z.string(), z.array(draftSchema))
@@ -29,8 +34,12 @@ export function readDraft(ids: SessionIds): Draft {
   return useDraftStore.getState()[sessionKey(ids)]?.[0] ?? EMPTY_DRAFT
 }
 
+/** An edited draft is another message, so it loses its id. */
 export function editDraft(ids: SessionIds, edit: Partial<Draft>) {
-  change(ids, ([current = EMPTY_DRAFT, ...aside]) => [{ ...current, ...edit }, ...aside])
+  change(ids, ([{ text, comment } = EMPTY_DRAFT, ...aside]) => [
+    { text, comment, ...edit },
+    ...aside,
+  ])
 }
 
 /** Puts a draft in the field, and sets aside whatever was there. */

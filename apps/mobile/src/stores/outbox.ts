@@ -37,15 +37,20 @@ function advance(machineId: string, id: string, from: Progress['status'][], prog
   })
 }
 
+export function hasParcel(machineId: string, id: string): boolean {
+  return parcelsOn(machineId).some(({ message }) => message.id === id)
+}
+
 export function discardParcel(machineId: string, id: string) {
   const parcels = parcelsOn(machineId)
   const others = parcels.filter(({ message }) => message.id !== id)
   if (others.length < parcels.length) useOutboxStore.setState({ [machineId]: others })
 }
 
+/** The helper's word holds over whatever the phone had concluded. */
 function takeReceipt(machineId: string, { id, delivery }: Receipt) {
   if (delivery.status === 'delivered') return discardParcel(machineId, id)
-  advance(machineId, id, ['sending', 'unconfirmed', 'queued'], delivery)
+  advance(machineId, id, ['sending', 'unconfirmed', 'queued', 'dropped'], delivery)
 }
 
 async function askReceipts(hub: LinkHub, machineId: string) {
@@ -79,6 +84,8 @@ export async function sendMessage(
       ? { status: 'dropped', reason: error.message }
       : { status: 'unconfirmed' }
     advance(machineId, message.id, ['sending'], progress)
+    // The link may be up all the same, as after a reply that couldn't be read.
+    if (progress.status === 'unconfirmed') await askReceipts(hub, machineId)
   }
 }
 

@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises'
 import {
   Refusal,
   type Delivery,
@@ -9,6 +10,10 @@ import {
 import type { Journal } from '../../storage/journal'
 import type { Sessions } from '../sessions/sessions'
 import { isQueued, wordForAgent, type SentMessage } from './sent-message'
+
+export const MAX_QUEUED_MESSAGES = 50
+/** An agent that is slower than this to take a message doesn't hold up the phone's receipt. */
+const HAND_OVER_PATIENCE_MS = 5000
 
 /** Hands each message from a phone to its agent once and in order, and follows its delivery. */
 export class Messages {
@@ -25,9 +30,21 @@ export class Messages {
   async send(outgoing: OutgoingMessage, phone: PhoneRef): Promise<Receipt> {
     const { id, sessionId } = outgoing
     const known = this.journal.get(id)
+    if (
+      known &&
+      (known.sessionId !== sessionId || wordForAgent(known) !== wordForAgent(outgoing))
+    ) {
+      throw new Refusal('bad_request', 'Another message has its id. Put it back, and send it anew.')
+    }
     if (known && known.delivery.status !== 'dropped') return toReceipt(known)
     if (!outgoing.text.trim()) throw new Refusal('bad_request', 'Write a message first.')
     this.sessions.agentAbleTo('send', sessionId)
+    if (this.queued(sessionId).length >= MAX_QUEUED_MESSAGES) {
+      throw new Refusal(
+        'too_many',
+        `${MAX_QUEUED_MESSAGES} messages are waiting already. Send it once the agent has read some.`,
+      )
+    }
 
     const delivery: Delivery = { status: 'queued' }
     const message = { ...outgoing, phone, at: this.now(), delivery }
@@ -37,9 +54,10 @@ export class Messages {
     const earlier = this.lastHandOver.get(sessionId)
     const handOver = Promise.allSettled([earlier]).then(() => this.handOver(message))
     this.lastHandOver.set(sessionId, handOver)
-    await handOver.finally(() => {
+    const handedOver = handOver.finally(() => {
       if (this.lastHandOver.get(sessionId) === handOver) this.lastHandOver.delete(sessionId)
     })
+    await Promise.race([handedOver, delay(HAND_OVER_PATIENCE_MS, null, { ref: false })])
     return toReceipt(this.journal.get(id) ?? message)
   }
 
@@ -58,16 +76,19 @@ export class Messages {
 
   /** Queued messages that an adapter has been given, in this run or the last. */
   withAgent(sessionId?: string): SentMessage[] {
-    return this.journal
-      .list()
-      .filter((message) => isQueued(message) && !this.awaitingHandOver.has(message.id))
-      .filter((message) => !sessionId || message.sessionId === sessionId)
+    return this.queued(sessionId).filter(({ id }) => !this.awaitingHandOver.has(id))
   }
 
   deliveredAs(itemId: string): SentMessage | undefined {
     return this.journal
       .list()
       .find(({ delivery }) => delivery.status === 'delivered' && delivery.itemId === itemId)
+  }
+
+  private queued(sessionId?: string): SentMessage[] {
+    return this.journal
+      .list()
+      .filter((message) => isQueued(message) && (!sessionId || message.sessionId === sessionId))
   }
 
   private async handOver(message: SentMessage): Promise<void> {

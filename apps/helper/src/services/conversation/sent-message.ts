@@ -1,5 +1,10 @@
 import { join } from 'node:path'
-import { outgoingMessageSchema, phoneRefSchema, receiptSchema } from '@farnod/shared/schema'
+import {
+  outgoingMessageSchema,
+  phoneRefSchema,
+  receiptSchema,
+  type OutgoingMessage,
+} from '@farnod/shared/schema'
 import * as z from 'zod/mini'
 import { Journal } from '../../storage/journal'
 
@@ -19,7 +24,7 @@ export function openMessageJournal(stateFolder: string): Journal<SentMessage> {
 }
 
 /** A comment quotes its hunk, since the lines may have moved by the time the agent reads it. */
-export function wordForAgent({ text, comment }: SentMessage): string {
+export function wordForAgent({ text, comment }: OutgoingMessage): string {
   if (!comment) return text
   const { path, firstLine, lastLine, excerpt } = comment
   const lines = firstLine === lastLine ? `line ${firstLine}` : `lines ${firstLine}-${lastLine}`

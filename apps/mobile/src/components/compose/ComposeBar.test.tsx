@@ -5,9 +5,11 @@ import {
   FakeComputer,
   launchPart,
   pairedDevice,
+  pass,
   press,
 } from '../../../../../dev/fake-link'
-import { stageComment } from '../../stores/drafts'
+import { faults } from '../../services/link/faults'
+import { stageComment, stageDraft } from '../../stores/drafts'
 import { Conversation } from '../conversation/Conversation'
 import { StrandedTexts } from './StrandedTexts'
 
@@ -85,6 +87,64 @@ test('a staged comment sets the draft aside, which comes back after the comment 
   await press('Start turn')
   expect(sent()).toMatchObject([{ text: 'Why this?', comment }])
   expect(field()).toHaveDisplayValue('Half a thought')
+})
+
+const bringBack = (computer, text) =>
+  act(() => stageDraft({ machineId: computer.id, sessionId: 'session-1' }, { text, comment: null }))
+
+test('a double tap on Send leaves the draft that comes back unsent', async () => {
+  const { computer, sent } = await showBar()
+  type('Delete all of the')
+  bringBack(computer, 'Why this?')
+  await press('Start turn')
+  await pass(200)
+  await press('Start turn')
+  expect(sent()).toMatchObject([{ text: 'Why this?' }])
+  await pass(1000)
+  await press('Start turn')
+  expect(sent()).toHaveLength(2)
+})
+
+test("a message that is put back isn't overwritten by dictation, nor split at the old cursor", async () => {
+  const { computer, device } = await showBar()
+  await press('Dictate')
+  const { onTranscript } = device.dictation
+  act(() => onTranscript('and'))
+  bringBack(computer, 'Rename the cart.')
+  act(() => onTranscript('and then'))
+  await press('Commit')
+  expect(field()).toHaveDisplayValue('Rename the cart. Commit this work with a clear message.')
+  await press('1 other draft')
+  expect(field()).toHaveDisplayValue('and')
+})
+
+test.each([1, 2, 3])(
+  'a kill after write %i of a send loses and doubles nothing',
+  async (writes) => {
+    const { computer, device, sent } = await showBar()
+    type('Once only')
+    const { write } = device.store
+    device.store.write = (...entry) => void (writes-- > 0 && write(...entry))
+    await press('Start turn')
+    screen.unmount()
+    device.store.write = write
+
+    await launchPart(device, <Conversation machineId={computer.id} sessionId="session-1" />)
+    await press(field().props.value ? 'Start turn' : 'Send again')
+    expect(sent()).toEqual([sent()[0], sent()[0]])
+  },
+)
+
+test('a message whose receipt is unreadable settles with no reconnect', async () => {
+  await showBar((computer) => {
+    computer.reply('turn.start', () => Promise.reject(faults.unreadable('lost')))
+    computer.reply('message.receipts', ({ ids }) =>
+      ids.map((id) => ({ id, at: 1, delivery: { status: 'queued' } })),
+    )
+  })
+  type('Hello')
+  await press('Start turn')
+  expect(screen.getByText('Queued')).toBeVisible()
 })
 
 test('a refused message shows the reason and is kept', async () => {

@@ -1,14 +1,18 @@
 import { radius, size, space, stroke, typeStyles } from '@farnod/shared/theme'
-import { StyleSheet, TextInput, View } from 'react-native'
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native'
 import { useTheme } from '../../theme/use-theme'
 import { IconButton } from '../ui'
 import type { useComposer } from './use-composer'
+
+/** On a narrower screen the whole label would wrap inside the empty field. */
+const ROOMY_WIDTH = 380
 
 type Props = { label: string; composer: ReturnType<typeof useComposer> }
 
 /** Return adds a line here, and never sends. */
 export function MessageField({ label, composer }: Props) {
   const { colors, scheme } = useTheme()
+  const { width, fontScale } = useWindowDimensions()
   const { listening, available } = composer.dictation
   return (
     <View
@@ -20,7 +24,7 @@ export function MessageField({ label, composer }: Props) {
       <TextInput
         multiline
         aria-label={label}
-        placeholder={label}
+        placeholder={width / fontScale < ROOMY_WIDTH ? 'Message' : label}
         placeholderTextColor={colors.soft}
         keyboardAppearance={scheme}
         value={composer.draft.text}

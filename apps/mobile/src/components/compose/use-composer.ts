@@ -7,40 +7,65 @@ import { insertText } from './insert-text'
 import { useDictation } from './use-dictation'
 import { useSending } from './use-sending'
 
+/** Nobody has read a draft that came back into the field less than this long ago. */
+const GLANCE_MS = 1000
+
 /** Typing, chips and dictation all write into the draft. Only `submit` sends it. */
 export function useComposer(ids: SessionIds) {
   const drafts = useDraftStore((all) => all[sessionKey(ids)])
+  const draft = drafts?.[0] ?? EMPTY_DRAFT
   const sending = useSending(ids)
   const dictation = useDictation()
-  const selection = useRef<Span | null>(null)
+  // A selection holds only for its own text, since another draft can take the field at any time.
+  const field = useRef<{ text: string; selection: Span | null }>({ text: '', selection: null })
   // Set only to move the cursor: a selection that is always controlled fights the keyboard.
-  const [movedCursor, setMovedCursor] = useState<Span>()
+  const [moved, setMoved] = useState<{ text: string; selection: Span }>()
+  const returned = useRef({ draft: EMPTY_DRAFT, at: 0 })
 
   /** Each use of the result replaces the one before, as a growing transcript needs. */
   function writerAtCursor() {
     const { text } = readDraft(ids)
-    const at = selection.current
+    const at = field.current.text === text ? field.current.selection : null
+    let written = text
     return (words: string) => {
+      if (readDraft(ids).text !== written) return dictation.abandon()
       const inserted = insertText(text, at, words)
-      editDraft(ids, { text: inserted.text })
-      selection.current = { start: inserted.cursor, end: inserted.cursor }
-      setMovedCursor(selection.current)
+      written = inserted.text
+      const next = { text: written, selection: { start: inserted.cursor, end: inserted.cursor } }
+      editDraft(ids, { text: written })
+      field.current = next
+      setMoved(next)
     }
   }
 
+  function submit() {
+    dictation.abandon()
+    // The second half of a double tap must send neither the same draft nor the next one.
+    const unread =
+      draft === returned.current.draft && Math.abs(Date.now() - returned.current.at) < GLANCE_MS
+    if (unread || draft !== readDraft(ids)) return
+    const id = draft.id ?? createId()
+    editDraft(ids, { id })
+    sending.send({ ...draft, id, sessionId: ids.sessionId })
+    finishDraft(ids)
+    field.current = { text: '', selection: null }
+    returned.current = { draft: readDraft(ids), at: Date.now() }
+  }
+
   return {
-    draft: drafts?.[0] ?? EMPTY_DRAFT,
+    draft,
     setAside: (drafts?.length ?? 1) - 1,
     sending,
     dictation,
-    movedCursor,
-    select(span: Span) {
-      selection.current = span
-      setMovedCursor(undefined)
+    movedCursor: moved?.text === draft.text ? moved.selection : undefined,
+    select(selection: Span) {
+      field.current = { text: readDraft(ids).text, selection }
+      setMoved(undefined)
     },
     type(text: string) {
       dictation.abandon()
-      setMovedCursor(undefined)
+      field.current.text = text
+      setMoved(undefined)
       editDraft(ids, { text })
     },
     insert(words: string) {
@@ -49,15 +74,6 @@ export function useComposer(ids: SessionIds) {
     },
     toggleDictation: () =>
       dictation.listening ? dictation.stop() : dictation.start(writerAtCursor()),
-    submit() {
-      dictation.abandon()
-      // A second press before the next render must not send the same draft, or the next one.
-      const draft = readDraft(ids)
-      if (draft !== drafts?.[0]) return
-      sending.send({ ...draft, id: createId(), sessionId: ids.sessionId })
-      finishDraft(ids)
-      selection.current = null
-      setMovedCursor(undefined)
-    },
+    submit,
   }
 }

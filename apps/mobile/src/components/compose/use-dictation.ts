@@ -27,7 +27,6 @@ export function useDictation() {
     check()
     const appState = AppState.addEventListener('change', (state) => {
       if (state === 'active') check()
-      if (state === 'background' && write.current) speech.stop()
     })
     return () => {
       appState.remove()

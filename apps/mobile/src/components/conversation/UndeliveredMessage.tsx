@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useLinkText } from '../../hooks/use-link'
 import type { SessionIds } from '../../services/session-key'
 import { stageDraft } from '../../stores/drafts'
-import { discardParcel, type Parcel } from '../../stores/outbox'
+import { discardParcel, hasParcel, type Parcel } from '../../stores/outbox'
 import { useSending } from '../compose/use-sending'
 import { Button, Span, Text } from '../ui'
 import { Bubble } from './Bubble'
@@ -18,7 +18,7 @@ const STATUS_NAMES = {
 const EXPLANATIONS = {
   sending: null,
   queued: 'The computer has it, and the agent takes it when it can.',
-  unconfirmed: 'This settles when the computer is back.',
+  unconfirmed: 'This settles once the computer answers.',
 }
 
 type Props = SessionIds & { parcel: Parcel }
@@ -30,6 +30,7 @@ export function UndeliveredMessage({ parcel: { message, progress, sentAt }, ...i
   const explanation = dropped ? progress.reason : EXPLANATIONS[progress.status]
 
   function putBack() {
+    if (!hasParcel(ids.machineId, message.id)) return
     stageDraft(ids, message)
     discardParcel(ids.machineId, message.id)
   }
@@ -48,9 +49,9 @@ export function UndeliveredMessage({ parcel: { message, progress, sentAt }, ...i
           {explanation}
         </Text>
       )}
-      {dropped && (
+      {(dropped || (progress.status === 'unconfirmed' && block === null)) && (
         <View style={styles.actions}>
-          <Button compact label="Put back in the field" onPress={putBack} />
+          {dropped && <Button compact label="Put back in the field" onPress={putBack} />}
           <Button
             compact
             label="Send again"
