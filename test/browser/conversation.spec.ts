@@ -182,9 +182,12 @@ test.describe('Claude Code', () => {
       { say: `Step ${step}.` },
       { read: 'total.ts' },
     ])
-    const finished = await begin(...steps.flat())
+    const finished = await begin(...steps.flat(), Array(15).fill({ read: 'total.ts' }))
     await finished()
     await page.getByRole('button', { name: 'Claude Code' }).click()
+    await expect(said(page, 'Step 59.')).toBeInViewport()
+    await page.getByRole('button', { name: 'Read 16 files' }).click()
+    await expect(button(page, 'Newest')).toBeVisible()
     await expect(said(page, 'Step 59.')).toBeInViewport()
 
     await page.mouse.move(195, 400)

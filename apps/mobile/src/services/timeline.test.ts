@@ -14,6 +14,25 @@ test('a reconnect drops what would leave a gap, or belongs to another conversati
   expect(outline(withNewestPage(held('ab', null), page('', null)))).toEqual(['', null])
 })
 
+test('a reconnect keeps no call as pending that its page leaves out', () => {
+  const call = { kind: 'tool', id: 't', status: 'running' }
+  const timeline = withItems(held('a', null), [call, message('b')])
+  expect(outline(withNewestPage(timeline, page('bc', 'b')))).toEqual(['bc', 'b'])
+})
+
+test('a reconnect keeps the part of a long message that was paged in', () => {
+  const long = { items: [message('a', 'ab', 4)], before: null }
+  const piece = { itemId: 'a', offset: 2, text: 'cd' }
+  const read = withStreamedText(withNewestPage(undefined, long), piece)
+  expect(withNewestPage(read, long).streamed).toEqual({ a: 'abcd' })
+})
+
+test("the end of a call from an unread page doesn't show as the newest item", () => {
+  const timeline = withNewestPage(undefined, { items: [{ ...message('a'), at: 5 }], before: 'a' })
+  const ended = (id, at) => ({ kind: 'tool', id, at, status: 'done' })
+  expect(outline(withItems(timeline, [ended('s', 1), ended('t', 6)]))).toEqual(['at', 'a'])
+})
+
 test('an older page adds only what is not held', () => {
   expect(outline(withOlderPage(held('cd', 'c'), page('abc', null)))).toEqual(['abcd', null])
 })

@@ -1,7 +1,7 @@
 import type { TimelineItem } from '@farnod/shared/schema'
 import { StyleSheet, View } from 'react-native'
 import { sessionKey, type SessionIds } from '../../services/session-key'
-import { useTimelineStore } from '../../stores/timelines'
+import { extendMessage, useTimelineStore } from '../../stores/timelines'
 import { Text } from '../ui'
 import { Bubble } from './Bubble'
 import { Byline } from './Byline'
@@ -17,17 +17,15 @@ type Props = { ids: SessionIds; item: MessageItem; actions: RowActions }
 /** An agent writes Markdown. A person's words show exactly as they were typed. */
 export function Message({ ids, item, actions }: Props) {
   const streamed = useTimelineStore((timelines) => timelines[sessionKey(ids)]?.streamed[item.id])
-  const start = streamed ?? item.text
-  const paging = useTextPieces(ids, item.id)
-  const text = [
-    start.slice(0, paging.pieces[0]?.offset),
-    ...paging.pieces.map((piece) => piece.text),
-  ]
+  const text = streamed ?? item.text
+  const paging = useTextPieces(ids, item.id, (piece, offset) =>
+    extendMessage(ids, { itemId: item.id, offset, text: piece.text }),
+  )
   const foot = (
     <>
       <MoreText
         paging={paging}
-        start={start.length < item.length ? start.length : null}
+        next={text.length < item.length ? text.length : null}
         onPress={actions.stay}
       />
       <Byline ids={ids} item={item} />
@@ -37,14 +35,14 @@ export function Message({ ids, item, actions }: Props) {
   if (item.kind === 'message' && item.author === 'agent') {
     return (
       <View style={styles.message}>
-        <Markdown text={text.join('')} onLink={actions.showLink} />
+        <Markdown text={text} onLink={actions.showLink} />
         {foot}
       </View>
     )
   }
   return (
     <Bubble delivered anchor={item.kind === 'comment' ? item.anchor : null}>
-      <Text selectable>{text.join('')}</Text>
+      <Text selectable>{text}</Text>
       {foot}
     </Bubble>
   )

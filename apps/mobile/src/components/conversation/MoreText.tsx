@@ -3,14 +3,12 @@ import type { useTextPieces } from './use-text-pieces'
 
 type Props = {
   paging: ReturnType<typeof useTextPieces>
-  /** Where the first piece starts, or null if there is nothing to page. */
-  start: number | null
+  /** Where the next piece starts, or null if all is shown. */
+  next: number | null
   onPress?: () => void
 }
 
-export function MoreText({ paging: { pieces, loading, problem, load }, start, onPress }: Props) {
-  const last = pieces[pieces.length - 1]
-  const next = last ? last.next : start
+export function MoreText({ paging: { loading, problem, load }, next, onPress }: Props) {
   if (next === null) return null
   return (
     <>

@@ -1,15 +1,16 @@
 import { space } from '@farnod/shared/theme'
 import { FlashList, type ListRenderItem } from '@shopify/flash-list'
-import { useCallback, useMemo, useState } from 'react'
+import { useCallback, useEffect, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useOpenRequests } from '../../hooks/use-requests'
 import type { SessionIds } from '../../services/session-key'
-import { Button, column } from '../ui'
+import { Button } from '../ui'
 import { LinkSheet } from './LinkSheet'
-import { toRows, type Row, type ToolCall } from './rows'
+import { toRows, type Row } from './rows'
 import { TimelineEnd } from './TimelineEnd'
 import { TimelineNotice } from './TimelineNotice'
 import { TimelineRow, type RowActions } from './TimelineRow'
+import { TimelineStart } from './TimelineStart'
 import { ToolCallSheet } from './ToolCallSheet'
 import { useFollowing } from './use-following'
 import { useTimeline } from './use-timeline'
@@ -22,25 +23,33 @@ const kindOf = (row: Row) => row.kind
 
 export function TimelineList({ machineId, sessionId }: SessionIds) {
   const ids = useMemo(() => ({ machineId, sessionId }), [machineId, sessionId])
-  const timeline = useTimeline(ids)
   const [firstRequest] = useOpenRequests(machineId, sessionId)
   const following = useFollowing(firstRequest?.id)
-  const { stay } = following
+  const timeline = useTimeline(ids, following)
+  const { stay, noteNewRows } = following
+  const { items, seams } = timeline
   const [openRuns, setOpenRuns] = useState<ReadonlySet<string>>(new Set())
-  const [openCall, setOpenCall] = useState<ToolCall | null>(null)
+  const [openCallId, setOpenCallId] = useState<string | null>(null)
   const [openLink, setOpenLink] = useState<string | null>(null)
-  const rows = useMemo(() => toRows(timeline.items ?? [], openRuns), [timeline.items, openRuns])
+  const rows = useMemo(() => toRows(items ?? [], seams ?? [], openRuns), [items, seams, openRuns])
+  useEffect(noteNewRows, [noteNewRows, rows])
+  // Settled once: a list that is told this later leaps to its end, under its reader too.
+  const [startsAtEnd, setStartsAtEnd] = useState<boolean>()
+  if (items && startsAtEnd === undefined) setStartsAtEnd(rows.length > MANY_ROWS)
+  const openCall = openCallId === null ? null : items?.find(({ id }) => id === openCallId)
 
   const actions = useMemo<RowActions>(
     () => ({
-      showCall: setOpenCall,
+      showCall: setOpenCallId,
       showLink: setOpenLink,
       stay,
-      toggleRun: (id) =>
+      toggleRun: (id) => {
+        stay()
         setOpenRuns((runs) => {
           const next = new Set(runs)
           return next.delete(id) ? next : next.add(id)
-        }),
+        })
+      },
     }),
     [stay],
   )
@@ -58,24 +67,12 @@ export function TimelineList({ machineId, sessionId }: SessionIds) {
         keyExtractor={keyOf}
         getItemType={kindOf}
         renderItem={renderRow}
-        maintainVisibleContentPosition={rows.length > MANY_ROWS ? FROM_THE_END : undefined}
+        maintainVisibleContentPosition={startsAtEnd ? FROM_THE_END : undefined}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         onStartReached={timeline.loadOlder}
         onStartReachedThreshold={1}
-        ListHeaderComponent={
-          timeline.hasOlder ? (
-            <View style={column}>
-              <Button
-                compact
-                variant="quiet"
-                label="Show earlier"
-                disabled={!timeline.connected}
-                onPress={timeline.loadOlder}
-              />
-            </View>
-          ) : null
-        }
+        ListHeaderComponent={<TimelineStart timeline={timeline} />}
         ListFooterComponent={
           <TimelineEnd {...ids} onSend={following.goToEnd} onLayout={following.onFootLayout}>
             <TimelineNotice {...ids} timeline={timeline} />
@@ -92,7 +89,9 @@ export function TimelineList({ machineId, sessionId }: SessionIds) {
           onPress={following.goToNewest}
         />
       )}
-      {openCall && <ToolCallSheet ids={ids} call={openCall} onClose={() => setOpenCall(null)} />}
+      {openCall?.kind === 'tool' && (
+        <ToolCallSheet ids={ids} call={openCall} onClose={() => setOpenCallId(null)} />
+      )}
       {openLink !== null && <LinkSheet url={openLink} onClose={() => setOpenLink(null)} />}
     </View>
   )

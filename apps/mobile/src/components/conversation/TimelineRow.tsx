@@ -5,12 +5,12 @@ import type { SessionIds } from '../../services/session-key'
 import { ClosedRequest } from '../approval/ClosedRequest'
 import { Age, column, ItemBoundary, Text } from '../ui'
 import { Message } from './Message'
-import type { Row, ToolCall } from './rows'
+import type { Row } from './rows'
 import { ToolLine } from './ToolLine'
 
 export type RowActions = {
   toggleRun: (id: string) => void
-  showCall: (call: ToolCall) => void
+  showCall: (id: string) => void
   showLink: (url: string) => void
   /** The row is about to grow for its reader, so the list must not run on to its end. */
   stay: () => void
@@ -23,12 +23,12 @@ function RowContent({ ids, row, actions }: Props) {
   switch (row.kind) {
     case 'message':
     case 'comment':
-      // Keyed, since the list reuses rows and a message holds the text that it has paged in.
+      // Keyed, since the list reuses rows and a message may be loading more of its text.
       return <Message key={row.id} ids={ids} item={row} actions={actions} />
     case 'run':
       return <ToolLine machineId={machineId} row={row} onPress={() => actions.toggleRun(row.id)} />
     case 'tool':
-      return <ToolLine machineId={machineId} row={row} onPress={() => actions.showCall(row)} />
+      return <ToolLine machineId={machineId} row={row} onPress={() => actions.showCall(row.id)} />
     case 'approval':
       return <ClosedRequest machineId={machineId} approval={row.approval} />
     case 'system':

@@ -1,4 +1,5 @@
-import { useEffect, useMemo } from 'react'
+import type { TextPiece } from '@farnod/shared/schema'
+import { useCallback, useEffect, useMemo, useState } from 'react'
 import { View } from 'react-native'
 import type { SessionIds } from '../../services/session-key'
 import { CommandBlock } from '../approval/CommandBlock'
@@ -11,13 +12,17 @@ import { useTextPieces } from './use-text-pieces'
 type Props = { ids: SessionIds; call: ToolCall; onClose: () => void }
 
 export function ToolCallSheet({ ids, call, onClose }: Props) {
-  const paging = useTextPieces(ids, call.id)
-  const { load, pieces } = paging
-  useEffect(() => void load(0), [load])
-  const blocks = useMemo(
-    () => toBlocks(markCommand(pieces.map(({ text }) => text).join(''), [])),
-    [pieces],
+  const [{ text, next }, setShown] = useState<TextPiece>({ text: '', next: 0 })
+  const addPiece = useCallback(
+    (piece: TextPiece, offset: number) =>
+      setShown((shown) => ({ ...piece, text: shown.text.slice(0, offset) + piece.text })),
+    [],
   )
+  const paging = useTextPieces(ids, call.id, addPiece)
+  const { load } = paging
+  // A call that ends has more to show.
+  useEffect(() => void load(0), [load, call.status])
+  const blocks = useMemo(() => toBlocks(markCommand(text, [])), [text])
   return (
     <Sheet title="Input and output" onClose={onClose}>
       <View>
@@ -25,7 +30,7 @@ export function ToolCallSheet({ ids, call, onClose }: Props) {
           <CommandBlock key={index} block={block} tier="read" />
         ))}
       </View>
-      <MoreText paging={paging} start={0} />
+      <MoreText paging={paging} next={next} />
     </Sheet>
   )
 }

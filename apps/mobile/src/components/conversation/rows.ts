@@ -34,14 +34,20 @@ function summarise(calls: ToolCall[]): string {
 }
 
 /** Folds each run of tool calls to one row. An open run is followed by its calls. */
-export function toRows(items: TimelineItem[], openRuns: ReadonlySet<string>): Row[] {
+export function toRows(
+  items: TimelineItem[],
+  seams: string[],
+  openRuns: ReadonlySet<string>,
+): Row[] {
+  const formerFirsts = new Set(seams)
   const rows: Row[] = []
   let calls: ToolCall[] = []
   items.forEach((item, index) => {
     if (item.kind !== 'tool') return void rows.push(item)
     calls.push(item)
     if (items[index + 1]?.kind === 'tool') return
-    const id = `run ${calls[0]?.id}`
+    // A run keeps its id, and so its place and its fold, when an older page adds to its start.
+    const id = `run ${(calls.filter((call) => formerFirsts.has(call.id)).pop() ?? calls[0])?.id}`
     const open = openRuns.has(id)
     rows.push({ kind: 'run', id, at: item.at, summary: summarise(calls), open })
     if (open) calls.forEach((call) => rows.push(call))

@@ -6,8 +6,8 @@ import type { Row } from './rows'
 
 const NEAR = 24
 const FAR = 320
-/** A change of size moves the offset too, and the list reports that a little later. */
-const RESIZE_ECHO_MS = 250
+/** The list reports a scroll this long after the touch or the new rows that caused it. */
+const ECHO_MS = 250
 
 /**
  * Keeps a list on what is newest as it grows, until the reader scrolls away. With a request open,
@@ -15,57 +15,78 @@ const RESIZE_ECHO_MS = 250
  */
 export function useFollowing(firstRequestId: string | undefined) {
   const list = useRef<FlashListRef<Row>>(null)
-  const anchor = useRef<'card' | 'end' | null>('end')
-  const { current: measures } = useRef({ window: 0, content: 0, foot: 0, offset: 0 })
-  const { current: times } = useRef({ resized: 0, touched: 0 })
+  const anchor = useRef<'newest' | 'end' | null>('newest')
+  const hasCard = useRef(false)
+  const { current: sizes } = useRef({ window: 0, content: 0, foot: 0 })
+  const lastScroll = useRef({ offset: 0, end: 0 })
+  const { current: times } = useRef({ laidOut: 0, touched: 0 })
   const [farFromNewest, setFarFromNewest] = useState(false)
-  const newest = firstRequestId ? 'card' : 'end'
+
+  const offsetOf = useCallback(
+    (place: 'newest' | 'end') =>
+      sizes.content -
+      Math.max(sizes.window, place === 'newest' && hasCard.current ? sizes.foot : 0),
+    [sizes],
+  )
+
+  const offerNewest = useCallback(() => {
+    const away = offsetOf('newest') - lastScroll.current.offset
+    const cardIsHidden = hasCard.current && away > sizes.foot - NEAR
+    setFarFromNewest(anchor.current === null && (away > FAR || cardIsHidden))
+  }, [offsetOf, sizes])
 
   const follow = useCallback(
     (next = anchor.current) => {
       anchor.current = next
       const scroller = list.current?.getNativeScrollRef()
-      if (next === 'card' && measures.foot > measures.window) {
-        scroller?.scrollTo({ y: measures.content - measures.foot, animated: false })
+      if (next && offsetOf(next) < offsetOf('end')) {
+        scroller?.scrollTo({ y: offsetOf(next), animated: false })
       } else if (next) scroller?.scrollToEnd({ animated: false })
+      offerNewest()
       noteLayoutShift()
     },
-    [measures],
+    [offerNewest, offsetOf],
   )
 
   useEffect(() => {
-    const amongCards = measures.offset >= measures.content - measures.foot - NEAR
-    if (anchor.current || amongCards) follow(newest)
-  }, [firstRequestId, follow, measures, newest])
+    hasCard.current = firstRequestId !== undefined
+    const amongCards = lastScroll.current.offset >= sizes.content - sizes.foot - NEAR
+    if (anchor.current || amongCards) follow('newest')
+  }, [firstRequestId, follow, sizes])
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-    const offset = (measures.offset = nativeEvent.contentOffset.y)
-    const content = nativeEvent.contentSize.height
-    const toEnd = content - nativeEvent.layoutMeasurement.height - offset
-    const toNewest = newest === 'card' ? Math.min(toEnd, content - measures.foot - offset) : toEnd
+    sizes.content = nativeEvent.contentSize.height
+    sizes.window = nativeEvent.layoutMeasurement.height
+    const offset = nativeEvent.contentOffset.y
+    const last = lastScroll.current
+    lastScroll.current = { offset, end: offsetOf('end') }
 
-    const lately = Date.now() - RESIZE_ECHO_MS
-    const resizing = times.resized > lately || Math.abs(content - measures.content) > 1
-    if (times.touched > lately || !resizing) {
-      const atEnd = toEnd < NEAR ? 'end' : null
-      anchor.current = Math.abs(toNewest) < NEAR ? newest : atEnd
-    } else if (anchor.current && Math.abs(anchor.current === 'end' ? toEnd : toNewest) >= NEAR) {
-      follow()
-    }
-    setFarFromNewest(anchor.current === null && toNewest > FAR)
+    // The list also scrolls itself, but only for a new size or new rows. A key or a screen reader
+    // scrolls with no touch.
+    const lately = Date.now() - ECHO_MS
+    const byList = times.laidOut > lately || Math.abs(offsetOf('end') - last.end) > 1
+    if (times.touched > lately || !byList || anchor.current === null) {
+      // A slow drag moves a point at a time, so on the way up nothing counts as near.
+      const reach = offset < last.offset ? 1 : NEAR
+      if (Math.abs(offsetOf('newest') - offset) < reach) anchor.current = 'newest'
+      else if (offsetOf('end') - offset < reach) anchor.current = 'end'
+      else if (offset < last.offset || offset > offsetOf('newest')) anchor.current = null
+    } else if (Math.abs(offsetOf(anchor.current) - offset) > 1) follow()
+    offerNewest()
   }
 
-  function resize(part: 'window' | 'content' | 'foot', height: number) {
-    measures[part] = height
-    times.resized = Date.now()
-    follow()
+  function resize(part: keyof typeof sizes, height: number) {
+    sizes[part] = height
+    follow(sizes.content <= sizes.window ? 'newest' : anchor.current)
   }
 
+  const noteNewRows = useCallback(() => void (times.laidOut = Date.now()), [times])
   const onTouch = () => void (times.touched = Date.now())
   return {
     listProps: {
       ref: list,
       onScroll,
+      onLoad: noteNewRows,
       onScrollBeginDrag: onTouch,
       onTouchMove: onTouch,
       onWheel: onTouch,
@@ -73,8 +94,10 @@ export function useFollowing(firstRequestId: string | undefined) {
       onContentSizeChange: (_width: number, height: number) => resize('content', height),
     },
     onFootLayout: ({ nativeEvent }: LayoutChangeEvent) => resize('foot', nativeEvent.layout.height),
+    noteNewRows,
     farFromNewest,
-    goToNewest: () => follow(newest),
+    isReading: useCallback(() => anchor.current === null, []),
+    goToNewest: useCallback(() => follow('newest'), [follow]),
     goToEnd: useCallback(() => follow('end'), [follow]),
     stay: useCallback(() => follow(null), [follow]),
   }

@@ -4,9 +4,12 @@ import { useHub } from '../../hooks/use-runtime'
 import type { SessionIds } from '../../services/session-key'
 
 /** Pages in an item's long text, a piece at a press. */
-export function useTextPieces({ machineId, sessionId }: SessionIds, itemId: string) {
+export function useTextPieces(
+  { machineId, sessionId }: SessionIds,
+  itemId: string,
+  onPiece: (piece: TextPiece, offset: number) => void,
+) {
   const hub = useHub()
-  const [pieces, setPieces] = useState<(TextPiece & { offset: number })[]>([])
   const [loading, setLoading] = useState(false)
   const [problem, setProblem] = useState<string | null>(null)
 
@@ -15,15 +18,15 @@ export function useTextPieces({ machineId, sessionId }: SessionIds, itemId: stri
       setLoading(true)
       try {
         const piece = await hub.call(machineId, 'timeline.text', { sessionId, itemId, offset })
-        setPieces((held) => [...held.filter((each) => each.offset < offset), { ...piece, offset }])
-        setProblem(null)
+        onPiece(piece, offset)
+        setProblem(piece.text || offset === 0 ? null : 'The computer has no more of this text.')
       } catch (error) {
         if (error instanceof Error) setProblem(error.message)
       }
       setLoading(false)
     },
-    [hub, itemId, machineId, sessionId],
+    [hub, itemId, machineId, onPiece, sessionId],
   )
 
-  return { pieces, loading, problem, load }
+  return { loading, problem, load }
 }

@@ -6,11 +6,17 @@ import { useHub } from '../../hooks/use-runtime'
 import { sessionKey, type SessionIds } from '../../services/session-key'
 import { loadOlderPage, openTimeline, useTimelineStore } from '../../stores/timelines'
 
+type Reader = { isReading: () => boolean; goToNewest: () => void }
+
 /** Keeps a conversation live while it is on screen, across reconnects. */
-export function useTimeline({ machineId, sessionId }: SessionIds) {
+export function useTimeline(
+  { machineId, sessionId }: SessionIds,
+  { isReading, goToNewest }: Reader,
+) {
   const hub = useHub()
   const key = sessionKey({ machineId, sessionId })
   const items = useTimelineStore((timelines) => timelines[key]?.items)
+  const seams = useTimelineStore((timelines) => timelines[key]?.seams)
   const before = useTimelineStore((timelines) => timelines[key]?.before ?? null)
   const connected = useLinkState(machineId) === 'connected'
   const [refusal, setRefusal] = useState<string | null>(null)
@@ -18,17 +24,17 @@ export function useTimeline({ machineId, sessionId }: SessionIds) {
 
   // A failed link needs no message here: its banner gives one, and its return reloads.
   const follow = useCallback(
-    (loading: Promise<void>) =>
+    (loading: Promise<unknown>) =>
       loading.then(
         () => setRefusal(null),
         (error: unknown) => setRefusal(error instanceof Refusal ? error.message : null),
       ),
     [],
   )
-  const reload = useCallback(
-    () => void follow(openTimeline(hub, { machineId, sessionId })),
-    [follow, hub, machineId, sessionId],
-  )
+  const reload = useCallback(() => {
+    const opening = openTimeline(hub, { machineId, sessionId }, isReading)
+    void follow(opening.then(({ replaced }) => replaced && goToNewest()))
+  }, [follow, hub, isReading, machineId, goToNewest, sessionId])
 
   useEffect(() => {
     if (!connected) return
@@ -47,5 +53,5 @@ export function useTimeline({ machineId, sessionId }: SessionIds) {
     })
   }
 
-  return { items, hasOlder: before !== null, connected, refusal, reload, loadOlder }
+  return { items, seams, hasOlder: before !== null, connected, refusal, reload, loadOlder }
 }
