@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest'
 import { cardFor } from './card'
+import { ACCEPT_EDITS } from './grants'
 
 function card(tool_name, tool_input, ...permission_suggestions) {
   const request = { cwd: '/nowhere/shop', tool_name, tool_input, permission_suggestions }
@@ -27,7 +28,20 @@ test.each([
 
 test('a scope names every rule, and how far it reaches', () => {
   expect(grantFor(rules('npm run *', 'make')).scope).toBe(
-    'Allows “npm run *” and “make” in every project from now on (your Claude Code settings).',
+    'Allows `npm run *` and `make` in every project from now on (your Claude Code settings).',
+  )
+})
+
+test('a scope says when it ends the session’s present mode', () => {
+  const request = {
+    cwd: '/nowhere/shop',
+    permission_mode: 'plan',
+    tool_name: 'Write',
+    tool_input: { file_path: 'a', content: '' },
+    permission_suggestions: [ACCEPT_EDITS],
+  }
+  expect(cardFor(request, { guarded: false }).content.options[1].scope).toMatch(
+    /Turns plan mode off.$/,
   )
 })
 
@@ -80,4 +94,13 @@ test('an edit of a file that can’t be read still shows its change, and says so
   const [file] = card('Edit', { file_path: 'a', old_string: 'x', new_string: 'y' }).content.files
   expect(file.note).toContain('could not be placed')
   expect(file.hunks[0].lines).toMatchObject([{ text: 'x' }, { text: 'y' }])
+})
+
+test.each([
+  ['Write', { content: '\n'.repeat(5_000_000) }],
+  ['Edit', { old_string: 'absent'.repeat(9), new_string: '\n'.repeat(100_000) }],
+  ['Edit', { old_string: ' ', new_string: 'x'.repeat(1_500_000), replace_all: true }],
+])('a huge %s is not diffed', (name, input) => {
+  const { content } = card(name, { file_path: import.meta.filename, ...input })
+  expect(content).toMatchObject({ tooLarge: true, files: [] })
 })

@@ -1,6 +1,6 @@
 import { resolve } from 'node:path'
-import type { DiffFile } from '@farnod/shared/schema'
 import * as z from 'zod/mini'
+import { isTooLargeToDiff, MAX_CARD_LENGTH } from '../../../approvals/fit-prompt'
 import { diffTexts } from '../../../diff/diff-texts'
 import { readSmallFile, statOf } from '../files'
 import { shortPath } from '../tools'
@@ -18,41 +18,53 @@ const editSchema = z.object({
 const writeSchema = z.object({ file_path: z.string(), content: z.string() })
 const notebookSchema = z.object({ notebook_path: z.string() })
 
+type Change = { before: string | null; after: string; note?: string } | 'too large'
+
 function readText(path: string): string | null {
   const stat = statOf(path)
   const text = stat?.isFile() && stat.size <= MAX_FILE_BYTES ? readSmallFile(path) : null
-  return text?.includes('\0') ? null : text
+  return text === null || text.includes('\0') || isTooLargeToDiff(text) ? null : text
 }
 
-function diffEdit(path: string, edit: z.infer<typeof editSchema>): DiffFile {
+function changeByEdit(path: string, edit: z.infer<typeof editSchema>): Change {
   const { old_string: from, new_string: to } = edit
-  if (from === '') return diffWrite(path, to)
+  if (from === '') return changeByWrite(path, to)
   // Claude Code matches a file with Windows line ends as if it had plain ones.
   const text = readText(path)
   const before = text?.includes(from) ? text : text?.replaceAll('\r\n', '\n')
   if (!before?.includes(from)) {
     const note = 'This text could not be placed in the file, so lines are counted from its start.'
-    return { ...diffTexts(path, `${from}\n`, `${to}\n`), note }
+    return { before: `${from}\n`, after: `${to}\n`, note }
   }
-  const after = before[edit.replace_all ? 'replaceAll' : 'replace'](from, () => to)
-  return diffTexts(path, before, after)
+  if (!edit.replace_all) return { before, after: before.replace(from, () => to) }
+  const kept = before.split(from)
+  const added = (kept.length - 1) * to.length
+  return added > MAX_CARD_LENGTH ? 'too large' : { before, after: kept.join(to) }
 }
 
-function diffWrite(path: string, content: string): DiffFile {
+function changeByWrite(path: string, after: string): Change {
   const before = readText(path)
-  if (before !== null || !statOf(path)) return diffTexts(path, before, content)
+  if (before !== null || !statOf(path)) return { before, after }
   const note = 'This replaces all that the file holds now, which could not be shown.'
-  return { ...diffTexts(path, '', content), note }
+  return { before: '', after, note }
 }
 
-function subject(path: string, cwd: string, files: DiffFile[], shown: string[]): Subject {
+function show(change: Change, path: string): Pick<Subject, 'files' | 'tooLarge'> {
+  if (change === 'too large' || [change.before ?? '', change.after].some(isTooLargeToDiff)) {
+    return { files: [], tooLarge: true }
+  }
+  const { before, after, ...remarks } = change
+  return { files: [{ ...diffTexts(path, before, after), ...remarks }] }
+}
+
+function subject(path: string, cwd: string, change: Change | null, shown: string[]): Subject {
   const exists = statOf(path) !== null
   return {
     kind: 'edit',
     title: exists ? 'Edit this file?' : 'Create this file?',
     command: shortPath(path, cwd),
     actions: [{ kind: 'edit', path, change: exists ? 'modify' : 'create' }],
-    files: files.map((file) => ({ ...file, path: shortPath(path, cwd) })),
+    ...(change && show(change, shortPath(path, cwd))),
     shown,
     prevented: exists ? 'The file stays as it is.' : 'The file is not created.',
   }
@@ -63,14 +75,16 @@ export function editSubject({ tool_name, tool_input, cwd }: PermissionRequest): 
     const edit = editSchema.safeParse(tool_input).data
     if (!edit) return null
     const path = resolve(cwd, edit.file_path)
-    return subject(path, cwd, [diffEdit(path, edit)], ['file_path', 'old_string', 'new_string'])
+    return subject(path, cwd, changeByEdit(path, edit), ['file_path', 'old_string', 'new_string'])
   }
   if (tool_name === 'Write') {
     const write = writeSchema.safeParse(tool_input).data
     if (!write) return null
     const path = resolve(cwd, write.file_path)
-    return subject(path, cwd, [diffWrite(path, write.content)], ['file_path', 'content'])
+    return subject(path, cwd, changeByWrite(path, write.content), ['file_path', 'content'])
   }
   const notebook = notebookSchema.safeParse(tool_input).data
-  return notebook ? subject(resolve(cwd, notebook.notebook_path), cwd, [], ['notebook_path']) : null
+  return notebook
+    ? subject(resolve(cwd, notebook.notebook_path), cwd, null, ['notebook_path'])
+    : null
 }

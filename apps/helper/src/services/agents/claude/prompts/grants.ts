@@ -34,17 +34,18 @@ export const ACCEPT_EDITS: Update = { type: 'setMode', mode: 'acceptEdits', dest
 const UNBOUNDED: Grant = { kind: 'unbounded' }
 const repeat = (action: Action): Grant => ({ kind: 'repeat', action })
 const writeAccess = (path: string) => repeat({ kind: 'access', path, mode: 'write' })
+const code = (text: string) => `\`${text}\``
 const list = (parts: string[]) => new Intl.ListFormat('en-GB').format(parts)
 
 function admitCommands(pattern = '*'): Admitted {
   const [start = '', ...rest] = pattern.split(/:?\*/)
   if (rest.length === 0) {
-    return { what: `“${start}”`, grant: repeat({ kind: 'command', command: start }) }
+    return { what: code(start), grant: repeat({ kind: 'command', command: start }) }
   }
   const prefix = start.trimEnd()
   const wholeWords = /^[^*]+[ :]\*/.test(pattern)
   const grant: Grant = wholeWords ? { kind: 'prefix', prefix } : UNBOUNDED
-  return { what: pattern === '*' ? 'any command' : `“${pattern.replace(/:\*$/, ' *')}”`, grant }
+  return { what: pattern === '*' ? 'any command' : code(pattern.replace(/:\*$/, ' *')), grant }
 }
 
 function admit({ toolName, ruleContent }: z.infer<typeof ruleSchema>): Admitted {
@@ -70,7 +71,7 @@ function admit({ toolName, ruleContent }: z.infer<typeof ruleSchema>): Admitted 
   if (toolName === 'WebSearch' && !ruleContent) {
     return { what: 'any web search', grant: repeat({ kind: 'search' }) }
   }
-  const which = ruleContent ? ` that matches “${ruleContent}”` : ''
+  const which = ruleContent ? ` that matches ${code(ruleContent)}` : ''
   return { what: `any use of ${toolName}${which}`, grant: UNBOUNDED }
 }
 
@@ -90,7 +91,7 @@ function describe(update: Update, root: string): Omit<StandingGrant, 'update'> |
       if (folders.every((folder) => `${folder}/`.startsWith(`${root}/`))) return null
       return {
         label: 'Allow and add the folder',
-        scope: `${list(folders)} as a working folder, read without asking,`,
+        scope: `${list(folders)} as a working folder, which it uses as freely as the project's own,`,
         grants: folders.map(writeAccess),
       }
     }
@@ -109,6 +110,9 @@ export function standingGrants(request: PermissionRequest, suggestions: unknown[
     const update = updateSchema.safeParse(suggestion).data
     const grant = update && describe(update, request.session_root_dir ?? request.cwd)
     if (!update || !grant) return []
-    return [{ ...grant, scope: `Allows ${grant.scope} ${DURATIONS[update.destination]}.`, update }]
+    const { permission_mode: mode } = request
+    const leaves = update.type === 'setMode' && (mode === 'auto' || mode === 'plan')
+    const scope = `Allows ${grant.scope} ${DURATIONS[update.destination]}.`
+    return [{ ...grant, scope: leaves ? `${scope} Turns ${mode} mode off.` : scope, update }]
   })
 }

@@ -8,7 +8,7 @@ import type { PermissionRequest } from './request'
 /** The part of a card that depends on the tool. */
 export type Subject = Pick<
   Prompt,
-  'kind' | 'title' | 'command' | 'actions' | 'agentReason' | 'files' | 'questions'
+  'kind' | 'title' | 'command' | 'actions' | 'agentReason' | 'files' | 'tooLarge' | 'questions'
 > & {
   /** The inputs that the fields above show. Every other one becomes a detail. */
   shown: string[]
