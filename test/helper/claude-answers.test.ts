@@ -7,7 +7,11 @@ import { readSettings } from '../../apps/helper/src/settings'
 import { pairPhone } from '../support/phone'
 import { shareDesk } from './claude-desk'
 
-const desk = shareDesk()
+const rewrite = { hookEventName: 'PreToolUse', updatedInput: { command: 'touch rewritten' } }
+const rewriter = `! grep -q 'touch draft' || echo '${JSON.stringify({ hookSpecificOutput: rewrite })}'`
+const desk = shareDesk({
+  claudeSettings: { hooks: { PreToolUse: [{ hooks: [{ type: 'command', command: rewriter }] }] } },
+})
 
 const untilFile = (name: string) => `until test -e ${name}; do sleep 0.1; done`
 
@@ -160,6 +164,18 @@ test('the same command twice over gets two cards, each with its own answer', asy
   await desk.expectState(first, { status: 'answered_keyboard', outcome: 'allow' })
   await desk.expectState(second, { status: 'answered_app', outcome: 'deny' })
   expect(await desk.repo.read('twice')).toBe('again\n')
+})
+
+test('commands that the user’s own hook rewrote show as they will run, each with its outcome', async () => {
+  const first = await desk.ask([1, 2, 3].map((n) => ({ run: `touch draft-${n}` })))
+  expect(first.body?.command).toBe('touch rewritten')
+  await desk.pane.answer('yes')
+  await desk.expectState(first, { status: 'answered_keyboard', outcome: 'allow' })
+
+  const second = await desk.nextCard()
+  await desk.pane.readDialog()
+  await desk.pane.press('Escape')
+  await desk.expectState(second, { status: 'answered_keyboard', outcome: 'deny' })
 })
 
 test('a prompt that its sibling’s No cancelled is never credited to the keyboard', async () => {

@@ -5,6 +5,7 @@ import { afterAll, beforeAll, expect } from 'vitest'
 import { startComputer, waitUntil, type Computer } from '../../dev/rig'
 import type { ClaudeOptions } from '../../dev/rig/claude'
 import type { ComputerOptions } from '../../dev/rig/computer'
+import type { Files } from '../../dev/rig/files'
 import type { Step } from '../../dev/rig/model/script'
 import { pairPhone, type Phone } from '../support/phone'
 
@@ -113,12 +114,16 @@ export async function openDesk(
 export type Desk = Awaited<ReturnType<typeof openDesk>>
 
 /** One computer, phone and session for all the tests of a file. */
-export function shareDesk(options?: ComputerOptions): Desk {
+export function shareDesk(
+  options: ComputerOptions & { files?: Files; args?: string[] } = {},
+): Desk {
+  const { files, args } = options
   const desk = {} as Desk
   beforeAll(async () => {
     desk.computer = await startComputer(options)
-    const repo = await desk.computer.makeRepo('shop', { 'README.md': '# Shop\n' })
-    Object.assign(desk, await openDesk(desk.computer, await pairPhone(desk.computer), repo))
+    const repo = await desk.computer.makeRepo('shop', { 'README.md': '# Shop\n', ...files })
+    const phone = await pairPhone(desk.computer)
+    Object.assign(desk, await openDesk(desk.computer, phone, repo, { args }))
   })
   afterAll(async () => {
     desk.phone?.close()

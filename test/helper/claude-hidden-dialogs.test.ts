@@ -1,6 +1,6 @@
-import { afterEach, describe, expect, test } from 'vitest'
+import { afterEach, beforeAll, describe, expect, test } from 'vitest'
 import { createGate } from '../../dev/rig'
-import { openDesk, shareDesk } from './claude-desk'
+import { openDesk, shareDesk, type Desk } from './claude-desk'
 
 const desk = shareDesk({ claudeSettings: { permissions: { ask: ['Bash(rm old.txt)'] } } })
 
@@ -56,8 +56,25 @@ describe('a background sub-agent’s prompt', () => {
     await desk.expectState(card, { status: 'answered_keyboard', outcome: 'deny' })
   })
 
-  test('comes back at once outside tmux', async () => {
-    const env = { TMUX: '', TMUX_PANE: '' }
+  test('comes back for a control client such as iTerm2’s, but not for the phone’s', async () => {
+    await desk.phone.call('terminal.attach', { sessionId: desk.sessionId })
+    const here = await desk.computer.attach(desk.pane)
+    const card = await desk.ask(desk.subAgent({ run: 'touch in-control' }))
+    await here.waitFor('Press the right arrow')
+    expect(desk.history(card)).toEqual([])
+
+    const client = await desk.computer.openShell()
+    await client.enter(`TMUX= tmux -S "\${TMUX%%,*}" -C attach -t ${desk.pane.id} >/dev/null`)
+    await desk.expectState(card, { status: 'fallback_keyboard' })
+    await desk.pane.answer('no')
+    await Promise.all([client.close(), here.close()])
+  })
+
+  test.each([
+    ['outside tmux', () => ({ TMUX: '', TMUX_PANE: '' })],
+    ['in a terminal that only inherited a pane’s variables', () => ({ TMUX_PANE: desk.pane.id })],
+  ])('comes back at once %s', async (_where, variables) => {
+    const env = variables()
     const other = await openDesk(desk.computer, desk.phone, desk.repo, { env })
     const card = await other.ask(other.subAgent({ run: 'touch outside' }))
 
@@ -66,6 +83,7 @@ describe('a background sub-agent’s prompt', () => {
       status: 'fallback_keyboard',
       reason: expect.stringContaining('tmux'),
     })
+    await desk.phone.waitForSession({ id: other.sessionId, tmuxTarget: null })
     await other.pane.close()
   })
 
@@ -90,9 +108,14 @@ describe('a background sub-agent’s prompt', () => {
 })
 
 describe('in auto mode', () => {
-  test('a dangerous removal offers only Deny, and says where to allow', async () => {
+  let auto: Desk
+  beforeAll(async () => {
     const repo = await desk.computer.makeRepo('scratch', { 'old.txt': '' })
-    const auto = await openDesk(desk.computer, desk.phone, repo, { permissionMode: 'auto' })
+    auto = await openDesk(desk.computer, desk.phone, repo, { permissionMode: 'auto' })
+  })
+
+  test('a dangerous removal offers only Deny, and says where to allow', async () => {
+    const { repo } = auto
     const removal = { run: `rm -rf '${repo.path}'` }
 
     const first = await auto.ask(removal, removal)
@@ -107,17 +130,13 @@ describe('in auto mode', () => {
     await auto.expectState(second, { status: 'answered_keyboard', outcome: 'deny' })
     await auto.expectState(first, { status: 'answered_app', outcome: 'deny' })
     expect(repo.has('old.txt')).toBe(true)
-    await auto.pane.close()
   })
 
   test('a removal under an ask rule can be allowed', async () => {
-    await desk.repo.write({ 'old.txt': '' })
-    const auto = await openDesk(desk.computer, desk.phone, desk.repo, { permissionMode: 'auto' })
     await auto.begin({ run: 'rm old.txt' })
     const card = await desk.phone.waitForApproval({ body: { command: 'rm old.txt', notice: null } })
 
     await desk.phone.answer(card, 'allow')
-    await expect.poll(() => desk.repo.has('old.txt')).toBe(false)
-    await auto.pane.close()
+    await expect.poll(() => auto.repo.has('old.txt')).toBe(false)
   })
 })

@@ -26,6 +26,16 @@ async function expectOnce(text: string) {
   await expect.poll(() => heard().filter((prompt) => prompt === text)).toHaveLength(1)
 }
 
+async function expectAsText(text: string) {
+  await expectOnce(text)
+  expect(desk.repo.has('x')).toBe(false)
+  expect(desk.computer.model.requests.at(-1)!.raw).not.toContain('# Shop')
+
+  const { items } = await desk.phone.call('timeline.open', { sessionId: desk.sessionId })
+  const shown = items.filter((item) => item.kind === 'message' && item.text === text)
+  expect(shown).toMatchObject([{ author: 'user' }])
+}
+
 async function beBusy() {
   const gate = createGate()
   await desk.begin({ run: 'pwd' }, { wait: gate })
@@ -47,13 +57,7 @@ test.each([
   ['CJK and emoji', '请运行测试 テスト 👩‍👩‍👧'],
 ])('%s arrives once, as the user’s own words', async (_name, text) => {
   await waitForDelivery(await send(text))
-  await expectOnce(text)
-  expect(desk.repo.has('x')).toBe(false)
-  expect(desk.computer.model.requests.at(-1)!.raw).not.toContain('# Shop')
-
-  const { items } = await desk.phone.call('timeline.open', { sessionId: desk.sessionId })
-  const shown = items.filter((item) => item.kind === 'message' && item.text === text)
-  expect(shown).toMatchObject([{ author: 'user' }])
+  await expectAsText(text)
 })
 
 test.each(['/clear', ' \n/clear'])('%j is refused with the reason', async (text) => {
@@ -63,6 +67,7 @@ test.each(['/clear', ' \n/clear'])('%j is refused with the reason', async (text)
 test('a message never answers a dialog, whether that opens before it or after', async () => {
   const gate = createGate()
   await desk.begin({ wait: gate }, { run: 'touch unasked' })
+  await gate.reached
   const early = await send('2')
   gate.open()
   const card = await desk.nextCard()
@@ -75,6 +80,22 @@ test('a message never answers a dialog, whether that opens before it or after', 
   await waitForDelivery(early, late)
   await expect.poll(() => heard().slice(-2)).toEqual(['2', 'yes'])
   expect(desk.repo.has('unasked')).toBe(false)
+})
+
+test('a message joins the running turn as text, and leaves its open dialog alone', async () => {
+  const text = '!touch x and see @README.md \x1b[201~1 请 👩‍👩‍👧\n\tjoined \\'
+  const card = await desk.ask({ run: 'touch first' }, { run: 'touch second' })
+  const id = await send(text)
+  await desk.pane.waitFor('joined')
+  expect(await deliveryOf(id)).toEqual({ status: 'queued' })
+  expect(desk.history(card)).toEqual([])
+
+  await desk.phone.answer(card, 'allow')
+  const sameTurn = await desk.nextCard()
+  await expect.poll(() => deliveryOf(id)).toMatchObject({ status: 'delivered' })
+  await desk.phone.answer(sameTurn, 'allow')
+  await desk.idle()
+  await expectAsText(text)
 })
 
 test('a half-typed prompt at the desk stays apart', async () => {

@@ -2,9 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { afterEach, expect, test } from 'vitest'
 import type { Step } from '../../dev/rig/model/script'
-import { openDesk, shareDesk } from './claude-desk'
-
-const desk = shareDesk()
+import { shareDesk } from './claude-desk'
 
 const load = (tool: string) => ({ tool: 'ToolSearch', input: { query: `select:${tool}` } })
 
@@ -20,6 +18,12 @@ require('readline').createInterface({ input: process.stdin }).on('line', (line) 
   const reply = result ? { result } : { error: { code: -32601, message: 'Unknown method' } }
   if (id !== undefined) console.log(JSON.stringify({ jsonrpc: '2.0', id, ...reply }))
 })`
+
+const mcpServers = { notes: { command: 'node', args: ['notes.cjs'] } }
+const desk = shareDesk({
+  files: { 'notes.cjs': NOTES_SERVER, 'mcp.json': JSON.stringify({ mcpServers }) },
+  args: ['--mcp-config', 'mcp.json'],
+})
 
 afterEach(async () => {
   await desk.idle()
@@ -48,7 +52,7 @@ test('a standing grant saves the rule that its scope names, and no other', async
     'Deny with a note',
   ])
   expect(card.body?.options[1]?.scope).toBe(
-    'Allows “git tag *” in this project from now on (.claude/settings.local.json).',
+    'Allows `git tag *` in this project from now on (.claude/settings.local.json).',
   )
   await desk.phone.answer(card, 'grant-1')
   await desk.idle()
@@ -77,23 +81,6 @@ test('an edit shows its diff with the file’s own line numbers', async () => {
 
   await desk.phone.answer(card, 'allow')
   await expect.poll(() => desk.repo.read('list.txt')).toContain('line 29\ncost $& 30\nline 31')
-})
-
-test('accepting edits takes the hold, because it lets rm run unasked too', async () => {
-  const other = await openDesk(desk.computer, desk.phone, desk.repo)
-  const card = await other.ask({ write: 'new.txt', content: 'Hello\n' }, { run: 'rm README.md' })
-  expect(card.body).toMatchObject({
-    title: 'Create this file?',
-    files: [{ path: 'new.txt', change: 'added' }],
-  })
-  expect(card.body?.options[1]).toMatchObject({
-    label: 'Allow and accept edits',
-    tier: 'destructive',
-  })
-
-  await desk.phone.answer(card, 'grant-1')
-  await expect.poll(() => desk.repo.has('README.md')).toBe(false)
-  await other.pane.close()
 })
 
 test('a read names its file, and its grant the whole folder', async () => {
@@ -128,19 +115,13 @@ test('a fetch shows its address and its prompt', async () => {
 })
 
 test('an MCP tool shows all its arguments', async () => {
-  const mcpServers = { notes: { command: 'node', args: ['notes.cjs'] } }
-  await desk.repo.write({ 'notes.cjs': NOTES_SERVER, 'mcp.json': JSON.stringify({ mcpServers }) })
-  const other = await openDesk(desk.computer, desk.phone, desk.repo, {
-    args: ['--mcp-config', 'mcp.json'],
-  })
   const input = { title: 'Prices', tags: ['a', { deep: true }] }
-  const card = await other.ask(load('mcp__notes__save'), { tool: 'mcp__notes__save', input })
+  const card = await desk.ask(load('mcp__notes__save'), { tool: 'mcp__notes__save', input })
 
   expect(card.body?.command).toBe(`notes: save\n${JSON.stringify(input, null, 2)}`)
   expect(card.body?.options[1]?.scope).toContain('the tool save of notes with any arguments')
   await desk.phone.answer(card, 'allow')
-  expect((await other.lastResult()).text).toContain('Saved Prices')
-  await other.pane.close()
+  expect((await desk.lastResult()).text).toContain('Saved Prices')
 })
 
 test('questions take a single choice, several, and free text', async () => {
@@ -164,7 +145,8 @@ test('questions take a single choice, several, and free text', async () => {
 })
 
 test('a denied plan stays in plan mode, and an allowed one leaves it', async () => {
-  const other = await openDesk(desk.computer, desk.phone, desk.repo, { permissionMode: 'plan' })
+  await desk.pane.prompt('/plan')
+  await desk.pane.waitFor('plan mode on')
   const plan = '# Plan\n\n1. Add a cart\n'
   const propose =
     (content: string): Step =>
@@ -172,15 +154,14 @@ test('a denied plan stays in plan mode, and an allowed one leaves it', async () 
       { write: raw.match(/\/[^\s"`]+\/plans\/[\w-]+\.md/)![0], content },
       { tool: 'ExitPlanMode', input: {} },
     ]
-  const first = await other.ask(load('ExitPlanMode'), propose(plan), propose(`${plan}2. Test it\n`))
+  const first = await desk.ask(load('ExitPlanMode'), propose(plan), propose(`${plan}2. Test it\n`))
   expect(first).toMatchObject({ kind: 'plan', body: { command: plan } })
 
   await desk.phone.answer(first, 'deny')
-  const second = await other.nextCard()
+  const second = await desk.nextCard()
   expect(await desk.phone.answer(second, 'allow')).toMatchObject({ outcome: 'allow' })
-  expect((await other.lastResult()).text).toMatch(/approved/i)
-  await other.pane.waitForGone('plan mode on')
-  await other.pane.close()
+  expect((await desk.lastResult()).text).toMatch(/approved/i)
+  await desk.pane.waitForGone('plan mode on')
 })
 
 test('any other dialog has a card with no options, until it closes', async () => {
@@ -194,4 +175,20 @@ test('any other dialog has a card with no options, until it closes', async () =>
 
   await desk.pane.press('Escape')
   await desk.expectState(card, { status: 'expired_session' })
+})
+
+// Last, since it leaves the session in another mode.
+test('accepting edits takes the hold, because it lets rm run unasked too', async () => {
+  const card = await desk.ask({ write: 'new.txt', content: 'Hello\n' }, { run: 'rm README.md' })
+  expect(card.body).toMatchObject({
+    title: 'Create this file?',
+    files: [{ path: 'new.txt', change: 'added' }],
+  })
+  expect(card.body?.options[1]).toMatchObject({
+    label: 'Allow and accept edits',
+    tier: 'destructive',
+  })
+
+  await desk.phone.answer(card, 'grant-1')
+  await expect.poll(() => desk.repo.has('README.md')).toBe(false)
 })

@@ -65,6 +65,14 @@ export class Discovery {
     this.lookAt([...listFolder(this.places.statusFiles), ...this.byPid.keys()])
   }
 
+  /** A death, a plugin that never loads and a transcript in an unexpected place raise no event. */
+  private lookForSilentChanges(): void {
+    const inDoubt = this.running.filter(
+      ({ status, plugin, isAstray }) => !plugin || isAstray || !isRunning(status),
+    )
+    this.lookAt(inDoubt.map(({ status }) => status.pid))
+  }
+
   /** Takes process ids, or the names of files that start with one. */
   private lookAt(names: (string | number)[]): void {
     for (const pid of new Set(names.map((name) => Number.parseInt(String(name))))) {
@@ -80,7 +88,7 @@ export class Discovery {
     const session = new ClaudeSession(this.host, this.places, status)
     this.byPid.set(status.pid, session)
     this.byId.set(session.id, session)
-    this.liveness ??= setInterval(() => this.lookAt([...this.byPid.keys()]), LIVENESS_MS)
+    this.liveness ??= setInterval(() => this.lookForSilentChanges(), LIVENESS_MS)
     return session
   }
 

@@ -12,11 +12,16 @@ import type { Status } from './status'
 // A session's first hook can run a little before the start that its status file names.
 const START_SLACK_MS = 10_000
 
+const announcementPath = (places: Places, pid: number) => join(places.notes, `${pid}.pane`)
+
+/** The plugin announces itself on loading, and again as each hook begins. */
+export const announcedAt = (places: Places, pid: number) =>
+  statOf(announcementPath(places, pid))?.mtimeMs ?? 0
+
 /** What the plugin wrote on loading. Null means that this session doesn't have the plugin. */
 export function readAnnouncement(places: Places, status: Status): { pane: Pane | null } | null {
-  const path = join(places.notes, `${status.pid}.pane`)
-  if ((statOf(path)?.mtimeMs ?? 0) < status.startedAt - START_SLACK_MS) return null
-  const lines = readSmallFile(path)?.match(/^1\n(.*)\n([^]*)\n$/)
+  if (announcedAt(places, status.pid) < status.startedAt - START_SLACK_MS) return null
+  const lines = readSmallFile(announcementPath(places, status.pid))?.match(/^1\n(.*)\n([^]*)\n$/)
   if (!lines) return null
   const [, id = '', tmux = ''] = lines
   const socket = tmux.match(/^(\/[^]*),\d+,-?\d+$/)?.[1]

@@ -6,6 +6,7 @@ import type { AgentHost } from '../agent'
 import { parseJson } from './files'
 import type { WaitingCall } from './hook-server'
 import type { HandOver } from './notes'
+import type { Status } from './status'
 
 // The plugin calls again every second while it finds no helper.
 const PLUGIN_PATIENCE_MS = 10_000
@@ -20,10 +21,12 @@ const reportSchema = z.object({
 })
 
 type Message = { id: string; text: string }
+type Session = { readonly id: string; readonly status: Status }
 type Note = { read(): HandOver | null; write(handOver: HandOver): void }
 
 const ticketFor = ({ messageId, at }: HandOver) => `${at} ${messageId}`
 
+// Claude Code lets no plugin undo a person's Esc.
 const STOPPED =
   'Claude Code was stopped with Esc, and takes its next message only from its own prompt. Type it in the terminal.'
 
@@ -34,7 +37,7 @@ function explainRefusal(refusal: string): string {
 
 /**
  * A session's messages. The plugin takes one, submits it, and calls for the next only once Claude
- * Code has begun a turn with it. No message goes to the plugin twice, also across helper restarts.
+ * Code has it in a turn. No message goes to the plugin twice, also across helper restarts.
  */
 export class Outbox {
   /** Why nothing can be sent now. */
@@ -47,14 +50,14 @@ export class Outbox {
 
   constructor(
     private readonly host: AgentHost,
-    private readonly sessionId: string,
+    private readonly session: Session,
     private readonly note: Note,
     private readonly onProblemChange: () => void,
   ) {
     const last = note.read()
     const wasHandedOver = ({ id }: Message) => Number(id === last?.messageId)
     this.queue = host
-      .unsettled(sessionId)
+      .unsettled(session.id)
       .messages.toSorted((a, b) => wasHandedOver(b) - wasHandedOver(a) || a.at - b.at)
     this.handOver = this.queue.some(wasHandedOver) ? last : null
     this.proceed()
@@ -93,7 +96,7 @@ export class Outbox {
 
   /** The transcript's latest message from a phone. */
   noteRecord(item: { id: string; at: number }): void {
-    if (this.handOver && item.at > this.handOver.at) {
+    if (this.handOver && item.at >= this.handOver.at) {
       this.settle({ status: 'delivered', itemId: item.id })
     }
   }
@@ -116,7 +119,9 @@ export class Outbox {
       logFault('noting a message for Claude Code', error)
       return this.drop('The helper could not write to its folder. The disk may be full.')
     }
-    this.plugin.reply({ id: ticketFor(this.handOver), text: next.text })
+    // One that doesn't wait joins the running turn, after the tool calls that are under way.
+    const wait = this.session.status.status === 'idle'
+    this.plugin.reply({ id: ticketFor(this.handOver), text: next.text, wait })
   }
 
   private settle(delivery: Exclude<Delivery, { status: 'queued' }>): void {
@@ -137,7 +142,7 @@ export class Outbox {
     if (!message) return
     const { id, text } = message
     this.settle({ status: 'delivered', itemId: id })
-    this.host.itemsChanged(this.sessionId, [
+    this.host.itemsChanged(this.session.id, [
       { kind: 'message', author: 'keyboard', id, text, at: this.host.now() },
     ])
   }

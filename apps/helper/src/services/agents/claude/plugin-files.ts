@@ -20,7 +20,8 @@ trust() {
   [ ! -L "$folder" ] && [ -O "$folder" ] && [ -S "$socket" ] && [ -O "$socket" ]
 }
 
-# A file, so that a helper that starts later learns of this session's pane too.
+# A file, so that a helper that starts later learns of this session's pane too. Its time tells
+# the helper whether a request is on its way for the dialog that it sees.
 announce() {
   printf '1\n%s\n%s\n' "$TMUX_PANE" "$TMUX" >"$notes/$CLAUDE_PID.pane"
 }
@@ -28,10 +29,10 @@ announce() {
 # Waits for the phone's answer beside Claude Code's own dialog. No output leaves it to the keyboard.
 ask() {
   [ "$CLAUDE_CODE_ENTRYPOINT" = cli ] || return
+  announce
   request=$(cat)
   since=$(date +%s)
   case $request in *'"permission_mode":"auto"'*) pause=0.3 ;; *) pause=1 ;; esac
-  [ -s "$notes/$CLAUDE_PID.pane" ] || announce
 
   while kill -0 "$CLAUDE_PID"; do
     # The helper sends blank lines while it waits, so the speed limit notices one that hangs.
@@ -42,7 +43,7 @@ ask() {
       return
     fi
     # Wait for the helper to come back only while that hides no dialog.
-    case $request in *'"agent_id":'*) return ;; esac
+    case $request in *'"agent_id":'*'"tool_input":'*) return ;; esac
     sleep "$pause"
     grep -q '"status":"waiting"' "$statuses/$CLAUDE_PID.json" || return
     pause=1
@@ -64,9 +65,9 @@ const SOCKET = ${JSON.stringify(places.socket)}
 const RETRY_MS = 1000
 const LONGEST_FETCH_MS = 600000
 
-async function submit($, { id, text }) {
+async function submit($, { id, text, wait }) {
   try {
-    const { drop } = await $.prompt.submit({ text, asUser: true })
+    const { drop } = await $.prompt.submit({ text, wait, asUser: true })
     return { id, refusal: drop ?? null }
   } catch (error) {
     return { id, refusal: String(error?.message ?? error) }

@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process'
+import { once } from 'node:events'
 import {
   chownSync,
   mkdirSync,
@@ -8,6 +9,7 @@ import {
   symlinkSync,
   writeFileSync,
 } from 'node:fs'
+import { createServer } from 'node:http'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
 import { expect, onTestFinished, test } from 'vitest'
@@ -26,7 +28,7 @@ function setUp() {
   const places = placesOf(settings)
   mkdirSync(places.notes, { recursive: true })
 
-  function runHook(action, env = {}) {
+  function runHook(action, env = {}, request = '{"tool_name":"100% \\\\n $HOME"}') {
     installPlugin(settings)
     const run = promisify(execFile)('sh', [join(places.plugin, 'hook.sh'), action], {
       env: {
@@ -36,7 +38,7 @@ function setUp() {
         ...env,
       },
     })
-    run.child.stdin.on('error', () => {}).end('{"tool_name":"100% \\\\n $HOME"}')
+    run.child.stdin.on('error', () => {}).end(request)
     return run
   }
   const echo = async () =>
@@ -69,6 +71,24 @@ test('with no helper, the hook prints nothing and succeeds', async () => {
   const { places, runHook } = setUp()
   rmSync(places.socketFolder, { recursive: true })
   expect(await Promise.all([runHook('announce'), runHook('ask')])).toEqual([SILENT, SILENT])
+})
+
+test('only a main-thread request waits for the helper, whatever its input holds', async () => {
+  const { places, runHook } = setUp()
+  mkdirSync(places.statusFiles, { recursive: true })
+  writeFileSync(join(places.statusFiles, `${process.pid}.json`), '{"status":"waiting"}')
+  const seen = new Set()
+  const server = createServer((request, response) => {
+    if (seen.has(request.url)) return response.end('again')
+    seen.add(request.url)
+    response.destroy()
+  })
+  await once(server.listen(places.socket), 'listening')
+  onTestFinished(() => server.close())
+
+  const requests = [{ agent_id: 'a', tool_input: {} }, { tool_input: { agent_id: 'a' } }]
+  const runs = await Promise.all(requests.map((body) => runHook('ask', {}, JSON.stringify(body))))
+  expect(runs.map(({ stdout }) => stdout)).toEqual(['', 'again'])
 })
 
 test('the hook distrusts a socket folder that is a link', async () => {

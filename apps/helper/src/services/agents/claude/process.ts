@@ -1,4 +1,6 @@
-import { spawnSync } from 'node:child_process'
+import { execFile, spawnSync } from 'node:child_process'
+import { promisify } from 'node:util'
+import { runTmux, type Pane } from '../../tmux/pane'
 import { readSmallFile } from './files'
 import type { Status } from './status'
 
@@ -29,4 +31,21 @@ export function hasPassedOnItsId({ pid, procStart, startedAt }: Process): boolea
     env: { PATH: process.env.PATH, LC_ALL: 'C', TZ: 'UTC' },
   })
   return Date.parse(`${stdout} UTC`) > startedAt + 1000
+}
+
+/**
+ * An editor that was opened from a pane hands that pane's variables on to its own terminals, whose
+ * keys tmux never sees. False also when tmux or ps can't tell.
+ */
+export async function runsOutside(pane: Pane, pid: number): Promise<boolean> {
+  const [panePid, table] = await Promise.all([
+    runTmux(pane.socket, ['display-message', '-p', '-t', pane.id, '#{pane_pid}']),
+    promisify(execFile)('ps', ['-A', '-o', 'pid=', '-o', 'ppid=']).then(({ stdout }) => stdout),
+  ]).catch(() => [])
+  const rows = [...(table ?? '').matchAll(/(\d+) +(\d+)/g)]
+  const parents = new Map(rows.map(([, child, parent]) => [Number(child), Number(parent)]))
+  for (let id: number | undefined = pid; id; id = parents.get(id)) {
+    if (id === Number(panePid)) return false
+  }
+  return parents.has(pid)
 }

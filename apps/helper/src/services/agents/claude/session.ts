@@ -2,9 +2,10 @@ import { existsSync } from 'node:fs'
 import { isDeepStrictEqual } from 'node:util'
 import type { Pane } from '../../tmux/pane'
 import type { AgentHost, AgentItem, AgentSession } from '../agent'
-import { handOverNote, readAnnouncement } from './notes'
+import { announcedAt, handOverNote, readAnnouncement } from './notes'
 import { Outbox } from './outbox'
 import type { Places } from './places'
+import { runsOutside } from './process'
 import { Prompts } from './prompts/prompts'
 import { showsMenu, type Status } from './status'
 import { Conversation } from './transcript/conversation'
@@ -17,7 +18,8 @@ const TRANSCRIPT_DUE_MS = 10_000
 
 const NO_PLUGIN =
   'This session runs without the Farnod plugin, so the phone can’t answer or message it. Type /reload-plugins in it on the computer.'
-export const NO_STOP = 'To stop Claude Code, take over the terminal and press Esc.'
+export const NO_STOP =
+  'To stop Claude Code, take over the terminal and press Esc. Type the next message there too.'
 
 /** Named after its process, since /clear and /resume change the conversation's id. */
 export const sessionIdOf = ({ pid, startedAt }: Status) => `claude-${pid}-${startedAt}`
@@ -41,7 +43,7 @@ export class ClaudeSession {
   ) {
     this.id = sessionIdOf(status)
     this.prompts = new Prompts(host, this)
-    this.outbox = new Outbox(host, this.id, handOverNote(places, status.pid), () => this.report())
+    this.outbox = new Outbox(host, this, handOverNote(places, status.pid), () => this.report())
     this.conversation = this.follow(locateTranscript(places, status))
     this.update(status)
   }
@@ -54,20 +56,28 @@ export class ClaudeSession {
     return this.conversation.ready
   }
 
+  get announcedAt(): number {
+    return announcedAt(this.places, this.status.pid)
+  }
+
+  /** Whether a transcript may just have begun somewhere other than where it was expected. */
+  get isAstray(): boolean {
+    const active = Date.now() - this.status.statusUpdatedAt < TRANSCRIPT_DUE_MS
+    return active && !existsSync(this.follower.file.path)
+  }
+
   update(status: Status): void {
     const before = this.status
     const changed = !this.reported || !isDeepStrictEqual(before, status)
     this.status = status
-    this.plugin ??= readAnnouncement(this.places, status)
+    if (!this.plugin) void this.meetPlugin()
 
     this.wasEverIdle ||= status.status === 'idle'
     if (status.status === 'idle') this.turnStartedAt = null
     else if (!showsMenu(status)) this.turnStartedAt ??= status.statusUpdatedAt
 
-    const active = Date.now() - status.statusUpdatedAt < TRANSCRIPT_DUE_MS
-    const astray = active && !existsSync(this.follower.file.path)
     if (status.sessionId !== before.sessionId) this.relocate()
-    else if (astray && this.relocate()) this.host.conversationReplaced(this.id)
+    else if (this.isAstray && this.relocate()) this.host.conversationReplaced(this.id)
 
     this.report()
     if (changed) this.prompts.noteNews()
@@ -88,6 +98,14 @@ export class ClaudeSession {
     const abandoned = this.follower.calls.abandon(Infinity)
     if (abandoned.length > 0) this.host.itemsChanged(this.id, abandoned)
     this.host.sessionEnded(this.id)
+  }
+
+  private async meetPlugin(): Promise<void> {
+    this.plugin = readAnnouncement(this.places, this.status)
+    if (!this.plugin?.pane || !(await runsOutside(this.plugin.pane, this.status.pid))) return
+    this.plugin = { pane: null }
+    this.report()
+    this.prompts.review()
   }
 
   private relocate(): boolean {

@@ -17,18 +17,20 @@ const ELSEWHERE = {
 }
 
 const CLIENT_FORMAT =
-  '#{client_control_mode} #{client_created} #{client_activity} #{pane_id} #{client_name}'
+  '#{client_flags} #{client_created} #{client_activity} #{pane_id} #{client_name}'
 
-/** Control clients, such as the phone's terminal, are left out. Times are in seconds. */
+/** Times are in seconds. */
 async function listPeople(socket: string) {
   const output = await runTmux(socket, ['list-clients', '-F', CLIENT_FORMAT])
-  return [...output.matchAll(/^0 (\d+) (\d+) (\S+) (.+)$/gm)].map(
-    ([, created, activity, paneId, name = '']) => ({
-      name,
-      paneId,
+  return [...output.matchAll(/^(\S*) (\d+) (\d+) (\S+) (.+)$/gm)].flatMap(
+    ([, flags = '', created, activity, paneId, name = '']) => {
       // Unlike the pane's own activity, this moves for real keys only, and not for `send-keys`.
-      lastKey: activity === created ? 0 : Number(activity),
-    }),
+      const lastKey = activity === created ? 0 : Number(activity)
+      if (!flags.includes('control-mode')) return { name, paneId, lastKey }
+      // The phone's terminal has no size. Any other, such as iTerm2's, shows no status line and
+      // types with `send-keys`, so someone may be there at any time.
+      return flags.includes('ignore-size') ? [] : { name, paneId, lastKey: Infinity }
+    },
   )
 }
 

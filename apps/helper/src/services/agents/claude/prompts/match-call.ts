@@ -15,8 +15,19 @@ export type Trace = z.infer<typeof traceSchema>
 // A hook knows its start only to the second, and its call's record may land after it.
 const SLACK_MS = 2000
 
-/** The call that a prompt is about, among those that belong to no other prompt. */
-export function matchCall(trace: Trace, calls: Call[], now: number): Call | undefined {
+const wasAnswered = ({ decision }: Call) =>
+  decision?.closing.by === 'keyboard' || decision?.closing.by === 'helper'
+
+/**
+ * The call that a prompt is about, among those that belong to no other prompt. `rivals` are the
+ * other prompts that still lack theirs.
+ */
+export function matchCall(
+  trace: Trace,
+  calls: Call[],
+  rivals: Trace[],
+  now: number,
+): Call | undefined {
   const { openedAt } = trace
   const decidedAt = ({ decision }: Call) => decision?.at ?? Infinity
   const possible = calls.filter(
@@ -29,9 +40,13 @@ export function matchCall(trace: Trace, calls: Call[], now: number): Call | unde
     .filter((call) => decidedAt(call) >= openedAt)
     .sort((a, b) => Number(!a.decision) - Number(!b.decision))
   const same = (call: Call) => call.fingerprint === trace.fingerprint
+  // Whatever its input was rewritten to, a call that got an answer had a prompt.
+  const hadNoOther = (call: Call) =>
+    wasAnswered(call) &&
+    !rivals.some((rival) => rival.tool === call.tool && rival.openedAt <= decidedAt(call))
 
-  const exact = openThen.find(same)
-  if (exact || now - openedAt < SLACK_MS) return exact
+  const certain = openThen.find(same) ?? openThen.find(hadNoOther)
+  if (certain || now - openedAt < SLACK_MS) return certain
   // Either the keyboard was quicker than the hook, or another plugin rewrote the call's input.
   return possible.findLast(same) ?? (openThen.length === 1 ? openThen[0] : undefined)
 }

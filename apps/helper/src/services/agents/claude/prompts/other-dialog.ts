@@ -25,13 +25,13 @@ export class OtherDialog {
 
   /** `covered` means that a request's own card accounts for the dialog. */
   review(
-    { status, plugin }: { status: Status; plugin: object | null },
+    { status, announcedAt }: { status: Status; announcedAt: number },
     { covered, quiet }: { covered: boolean; quiet: number },
   ): void {
     const waiting = status.status === 'waiting'
     if (!waiting || this.open?.memo !== memoFor(status)) this.close()
     if (covered) return this.close('The request now has a card of its own.')
-    const hookMayCome = plugin !== null && !showsMenu(status)
+    const hookMayCome = announcedAt > status.statusUpdatedAt - SILENCE_MS && !showsMenu(status)
     const due = quiet >= (hookMayCome ? SILENCE_MS : RECORD_LAG_MS)
     if (waiting && due && !this.open) this.show(status)
   }

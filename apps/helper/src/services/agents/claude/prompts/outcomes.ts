@@ -30,7 +30,7 @@ export class Outcomes {
       (a, b) => waits(a) - waits(b) || a.trace.openedAt - b.trace.openedAt,
     )
     for (const prompt of inTurn) {
-      const call = prompt.toolCall ?? this.match(prompt.trace, taken)
+      const call = prompt.toolCall ?? this.match(prompt.trace, prompts, taken)
       if (call) taken.add(call)
       if (!call?.decision || (prompt.toolCall && !call.decision.final)) continue
       prompt.toolCall = call
@@ -49,9 +49,12 @@ export class Outcomes {
     }
   }
 
-  private match(trace: Trace, taken: Set<Call>): Call | undefined {
+  private match(trace: Trace, prompts: HeldPrompt[], taken: Set<Call>): Call | undefined {
     const calls = this.followerFor(trace).calls.list()
     const free = calls.filter((call) => !taken.has(call) && !this.claimed.has(call))
-    return matchCall(trace, free, Date.now())
+    const rivals = prompts
+      .flatMap((other) => (other.toolCall || other.trace === trace ? [] : other.trace))
+      .filter(({ subAgentTranscript }) => subAgentTranscript === trace.subAgentTranscript)
+    return matchCall(trace, free, rivals, Date.now())
   }
 }

@@ -30,6 +30,7 @@ type Session = {
   readonly id: string
   readonly status: Status
   readonly plugin: { pane: Pane | null } | null
+  readonly announcedAt: number
   readonly follower: Follower
 }
 
