@@ -4,9 +4,31 @@ body {
   -webkit-font-smoothing: antialiased;
 }
 
+/* Text in a row gives way to its neighbours, as on a phone, however long its words. */
+:where([dir='auto']) {
+  min-width: 0;
+}
+
 /* A multiline field grows with its text, as on a phone. */
 textarea {
   field-sizing: content;
+}
+
+/* As on a phone, the caret shows which field has the focus. */
+textarea,
+input:not([role='switch']) {
+  outline: none;
+}
+
+/* A phone draws its own switch. The browser's is teal, and too small for a thumb. */
+div:has(+ input[role='switch']) {
+  background-color: #fffcf4 !important;
+}
+
+input[role='switch'] {
+  inset: -12px -4px !important;
+  width: 48px !important;
+  height: 44px !important;
 }
 
 .page {

@@ -1,6 +1,14 @@
 import { act, screen } from '@testing-library/react-native'
 import { AppState } from 'react-native'
-import { aSession, FakeComputer, launch, pairedDevice, pass, press } from '../../../dev/fake-link'
+import {
+  anApproval,
+  aSession,
+  FakeComputer,
+  launch,
+  pairedDevice,
+  pass,
+  press,
+} from '../../../dev/fake-link'
 import { App } from './App'
 
 jest.useFakeTimers()
@@ -72,5 +80,18 @@ test('a row that cannot be drawn leaves the others standing', async () => {
 
   expect(screen.getByText(/can't be shown here/)).toBeVisible()
   expect(screen.getByRole('button', { name: /Codex/ })).toBeVisible()
+  errors.mockRestore()
+})
+
+test('a card that cannot be drawn leaves its session and the next card standing', async () => {
+  const errors = silenceReact()
+  const approvals = [anApproval({ id: 'broken' }, { denyEffect: {} }), anApproval()]
+  const computer = new FakeComputer({ sessions: [aSession()], approvals })
+  await launch(<App device={await pairedDevice(computer)} />)
+  await press(/Claude Code/)
+
+  expect(screen.getByText(/can't be shown here/)).toBeVisible()
+  expect(screen.getByRole('button', { name: 'Allow' })).toBeVisible()
+  expect(screen.getByLabelText('Message Claude Code')).toBeVisible()
   errors.mockRestore()
 })

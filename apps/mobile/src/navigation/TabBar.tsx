@@ -1,4 +1,4 @@
-import { size, space } from '@farnod/shared/theme'
+import { maxTextScale, size, space } from '@farnod/shared/theme'
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useWaitingCount } from '../components/fleet/use-fleet'
@@ -33,7 +33,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
               size={22}
               tone={tone}
             />
-            <Text variant="label" tone={tone} maxFontSizeMultiplier={1.3}>
+            <Text variant="label" tone={tone} maxFontSizeMultiplier={maxTextScale.tight}>
               {name}
             </Text>
             {count > 0 && (

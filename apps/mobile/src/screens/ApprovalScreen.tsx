@@ -8,7 +8,10 @@ export function ApprovalScreen({ route }: ScreenProps<'Approval'>) {
   const { machineId, approvalId } = route.params
   const request = useRequest(machineId, approvalId)
   return (
-    <Screen header={<SessionHeader machineId={machineId} sessionId={request?.sessionId} />}>
+    <Screen
+      scroll={!request}
+      header={<SessionHeader machineId={machineId} sessionId={request?.sessionId} />}
+    >
       {request ? (
         <ItemBoundary key={request.id} item={request}>
           <FullCard machineId={machineId} request={request} />

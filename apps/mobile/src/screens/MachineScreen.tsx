@@ -1,12 +1,11 @@
 import { LinkBanner } from '../components/link/LinkBanner'
 import { LinkStatus } from '../components/link/LinkStatus'
 import { AddressSheet } from '../components/settings/AddressSheet'
-import { MachineActions } from '../components/settings/MachineActions'
 import { MachineAddresses } from '../components/settings/MachineAddresses'
 import { MachineFacts } from '../components/settings/MachineFacts'
 import { RemoveSheet } from '../components/settings/RemoveSheet'
 import { RenameSheet } from '../components/settings/RenameSheet'
-import { Header, Screen } from '../components/ui'
+import { Button, ButtonRow, Header, Screen } from '../components/ui'
 import { useMachine } from '../hooks/use-machine'
 import type { MachineSheet, ScreenProps } from '../navigation/types'
 
@@ -25,7 +24,15 @@ export function MachineScreen({ route, navigation }: ScreenProps<'Machine'>) {
       <LinkBanner machineId={machineId} />
       <MachineFacts machine={machine} />
       <MachineAddresses machine={machine} onEdit={() => open('address')} />
-      <MachineActions onRename={() => open('rename')} onRemove={() => open('remove')} />
+      <ButtonRow>
+        <Button label="Rename" icon="pencil-outline" onPress={() => open('rename')} />
+        <Button
+          label="Remove"
+          icon="trash-can-outline"
+          variant="danger"
+          onPress={() => open('remove')}
+        />
+      </ButtonRow>
       {sheet === 'address' && <AddressSheet machine={machine} onClose={close} />}
       {sheet === 'rename' && <RenameSheet machine={machine} onClose={close} />}
       {sheet === 'remove' && <RemoveSheet machine={machine} onClose={close} />}

@@ -1,9 +1,12 @@
+import { View } from 'react-native'
 import { Conversation } from '../components/conversation/Conversation'
 import { DiffReview } from '../components/diff/DiffReview'
 import { SessionHeader } from '../components/session/SessionHeader'
+import { SessionNotice } from '../components/session/SessionNotice'
 import { SessionTabs } from '../components/session/SessionTabs'
 import { Terminal } from '../components/terminal/Terminal'
-import { EmptyState, ItemBoundary, LoadingState, Screen } from '../components/ui'
+import { column, EmptyState, ItemBoundary, LoadingState, Screen } from '../components/ui'
+import { useCramped } from '../hooks/use-cramped'
 import { useLinkState } from '../hooks/use-link'
 import { useSession } from '../hooks/use-session'
 import type { ScreenProps } from '../navigation/types'
@@ -25,15 +28,18 @@ export function SessionScreen({ route, navigation }: ScreenProps<'Session'>) {
   const { machineId, sessionId, tab = 'conversation' } = route.params
   const session = useSession(machineId, sessionId)
   const ids = { machineId, sessionId }
+  const cramped = useCramped()
+  const tabs = session && (
+    <SessionTabs tab={tab} onSelect={(selected) => navigation.setParams({ tab: selected })} />
+  )
   return (
-    <Screen header={<SessionHeader {...ids} />}>
+    <Screen scroll={!session} header={<SessionHeader {...ids} foldedTo={cramped && tabs} />}>
       {session ? (
         <>
-          <SessionTabs
-            notice={session.notice}
-            tab={tab}
-            onSelect={(selected) => navigation.setParams({ tab: selected })}
-          />
+          <View style={column}>
+            {session.notice ? <SessionNotice key={session.notice} text={session.notice} /> : null}
+            {!cramped && tabs}
+          </View>
           <ItemBoundary key={`${machineId} ${sessionId}`} item={tab}>
             {tab === 'conversation' && <Conversation {...ids} />}
             {tab === 'diff' && <DiffReview {...ids} />}

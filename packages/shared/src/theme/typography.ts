@@ -27,4 +27,7 @@ export const typeStyles = {
   codeStrong: { fontFamily: fonts.codeStrong, fontSize: 13, lineHeight: 20 },
 } as const
 
+/** How far large text may grow in what doesn't scroll, so that the page keeps its room. */
+export const maxTextScale = { tight: 1.3, bar: 1.4 } as const
+
 export type TextVariant = keyof typeof typeStyles

@@ -22,7 +22,7 @@ export const ProjectHeading = memo(function ProjectHeading(props: Props) {
         <Text role="heading" aria-level={3} variant="title" numberOfLines={2} style={styles.name}>
           {project.name}
         </Text>
-        <Text variant="small" tone="soft" numberOfLines={1} style={styles.machine}>
+        <Text variant="small" tone="soft" numberOfLines={1} style={styles.name}>
           on {machineName}
         </Text>
       </View>
@@ -44,7 +44,12 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
   },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  name: { flex: 1 },
-  machine: { maxWidth: '40%' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  name: { maxWidth: '100%' },
 })

@@ -1,4 +1,4 @@
-import { radius, space, stroke } from '@farnod/shared/theme'
+import { maxTextScale, radius, size, space, stroke } from '@farnod/shared/theme'
 import { useNavigation } from '@react-navigation/native'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -34,11 +34,16 @@ function AlertBanner({ machineId, sessionId, onDismiss }: Props) {
         >
           <Icon name="bell-ring-outline" tone="paper" />
           <View style={styles.words}>
-            <Text variant="control" tone="paper">
+            <Text variant="control" maxFontSizeMultiplier={maxTextScale.bar} tone="paper">
               A session on {machine.name} needs you
             </Text>
             {session && (
-              <Text variant="small" tone="paper" numberOfLines={1}>
+              <Text
+                variant="small"
+                maxFontSizeMultiplier={maxTextScale.bar}
+                tone="paper"
+                numberOfLines={1}
+              >
                 {session.project.name} · {session.title}
               </Text>
             )}
@@ -63,7 +68,14 @@ const styles = StyleSheet.create({
     borderWidth: stroke.outline,
     borderRadius: radius.lg,
   },
-  target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: 10 },
+  target: {
+    flex: 1,
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: 10,
+  },
   pressed: { opacity: 0.7 },
   words: { flex: 1 },
 })

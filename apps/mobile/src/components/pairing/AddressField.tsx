@@ -1,4 +1,3 @@
-import { DEFAULT_PORT } from '@farnod/shared/schema'
 import { fonts } from '@farnod/shared/theme'
 import type { ComponentProps } from 'react'
 import { StyleSheet } from 'react-native'
@@ -10,7 +9,7 @@ export function AddressField(props: Props) {
   return (
     <Field
       label="Address"
-      placeholder={`192.168.1.20:${DEFAULT_PORT}`}
+      placeholder="host:port"
       inputMode="url"
       autoCapitalize="none"
       autoComplete="off"

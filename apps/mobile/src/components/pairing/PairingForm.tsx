@@ -34,7 +34,7 @@ export function PairingForm({ busy, disabled, errors, onEdit, onSubmit }: Props)
       <Field
         ref={codeField}
         label="Pairing code"
-        placeholder="000 000"
+        placeholder="six digits"
         inputMode="numeric"
         autoComplete="off"
         enterKeyHint="done"

@@ -18,9 +18,7 @@ export function About() {
           {TIERS.map((tier) => (
             <View key={tier} style={styles.tier}>
               <TierBadge tier={tier} />
-              <Text variant="small" style={styles.gesture}>
-                {GESTURES[tier]}
-              </Text>
+              <Text variant="small">{GESTURES[tier]}</Text>
             </View>
           ))}
         </Card>
@@ -44,10 +42,11 @@ export function About() {
 const styles = StyleSheet.create({
   tier: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: space.sm,
     padding: space.md,
   },
-  gesture: { flex: 1, textAlign: 'right' },
   colophon: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end', gap: space.sm },
 })

@@ -15,6 +15,11 @@ export function AddressSheet({ machine, onClose }: Props) {
   const [text, setText] = useState(current)
   const [error, setError] = useState<string | null>(null)
 
+  function edit(next: string) {
+    setText(next)
+    setError(null)
+  }
+
   function save() {
     const address = parseAddress(text)
     if (!address.ok) return setError(address.message)
@@ -25,7 +30,7 @@ export function AddressSheet({ machine, onClose }: Props) {
   return (
     <Sheet title="Where is it now?" dismissible={text === current} onClose={onClose}>
       <Text tone="soft">Farnod knows the computer by its key, so you need no new code.</Text>
-      <AddressField value={text} error={error} onChangeText={setText} onSubmitEditing={save} />
+      <AddressField value={text} error={error} onChangeText={edit} onSubmitEditing={save} />
       <Button label="Save" variant="primary" onPress={save} />
     </Sheet>
   )

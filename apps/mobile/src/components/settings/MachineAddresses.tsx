@@ -10,7 +10,10 @@ type Props = { machine: Machine; onEdit: () => void }
 export function MachineAddresses({ machine, onEdit }: Props) {
   const isConnected = useLinkState(machine.id) === 'connected'
   return (
-    <Section label="Where to reach it" note="Farnod tries each of these, and checks the key there.">
+    <Section
+      label="Where to reach it"
+      note="Farnod tries each address, and connects only to this key."
+    >
       <Card layout="rows">
         {addressesOf(machine)
           .map(formatAddress)
@@ -32,10 +35,12 @@ const styles = StyleSheet.create({
   row: {
     minHeight: size.touch,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
-  address: { flex: 1, minWidth: 0 },
+  address: { flexGrow: 1, maxWidth: '100%' },
 })

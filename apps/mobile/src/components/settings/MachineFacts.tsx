@@ -36,7 +36,10 @@ export function MachineFacts({ machine }: Props) {
           })}
         </Fact>
       </Card>
-      <Section label="Key fingerprint" note="The same that `farnod pair` shows on the computer.">
+      <Section
+        label="Key fingerprint"
+        note="It should match what `farnod pair` shows on the computer."
+      >
         <View style={[styles.well, { backgroundColor: colors.well }]}>
           <Text variant="code" selectable>
             {machine.id.match(/.{1,4}/g)?.join(' ')}

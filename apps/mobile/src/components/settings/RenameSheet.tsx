@@ -9,6 +9,11 @@ export function RenameSheet({ machine, onClose }: Props) {
   const [text, setText] = useState(machine.name)
   const [error, setError] = useState<string | null>(null)
 
+  function edit(next: string) {
+    setText(next)
+    setError(null)
+  }
+
   function save() {
     const name = parseMachineName(text)
     if (!name.ok) return setError(name.message)
@@ -24,7 +29,7 @@ export function RenameSheet({ machine, onClose }: Props) {
         value={text}
         error={error}
         enterKeyHint="done"
-        onChangeText={setText}
+        onChangeText={edit}
         onSubmitEditing={save}
       />
       <Button label="Save" variant="primary" onPress={save} />

@@ -25,6 +25,7 @@ export function Badge({ label, fill, leading }: Props) {
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
@@ -33,5 +34,5 @@ const styles = StyleSheet.create({
     borderWidth: stroke.hairline,
     borderRadius: radius.sm,
   },
-  label: { fontSize: 11 },
+  label: { flexShrink: 1, fontSize: 11 },
 })

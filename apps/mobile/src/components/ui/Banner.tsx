@@ -1,4 +1,4 @@
-import { radius, size, space, type ColorName } from '@farnod/shared/theme'
+import { maxTextScale, radius, size, space, type ColorName } from '@farnod/shared/theme'
 import type { ReactNode } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
 import { useTheme } from '../../theme/use-theme'
@@ -44,11 +44,11 @@ export function Banner({
       <View style={styles.line}>
         {icon && <Icon name={icon} tone={paint.text} />}
         <View style={styles.words}>
-          <Prose variant="control" tone={paint.text}>
+          <Prose variant="control" maxFontSizeMultiplier={maxTextScale.bar} tone={paint.text}>
             {text}
           </Prose>
           {detail ? (
-            <Prose variant="small" tone={paint.text}>
+            <Prose variant="small" maxFontSizeMultiplier={maxTextScale.bar} tone={paint.text}>
               {detail}
             </Prose>
           ) : null}

@@ -47,6 +47,7 @@ export function Button({
   busy = false,
   disabled,
   style,
+  onPress,
   ...rest
 }: Props) {
   const { colors } = useTheme()
@@ -66,6 +67,8 @@ export function Button({
         pressed && (paint.text === 'onFill' ? styles.dimmed : { backgroundColor: colors.well }),
         style,
       ]}
+      // A phone checks `disabled` only as a touch begins, and it may turn on under the finger.
+      onPress={disabled || busy ? undefined : onPress}
       {...rest}
     >
       {busy ? (

@@ -1,4 +1,4 @@
-import { size, space, stroke } from '@farnod/shared/theme'
+import { maxTextScale, size, space, stroke } from '@farnod/shared/theme'
 import { Pressable, StyleSheet, View, type PressableProps } from 'react-native'
 import { useTheme } from '../../theme/use-theme'
 import { Icon, type IconName } from './Icon'
@@ -18,7 +18,12 @@ export function Chip({ label, icon, ...rest }: Props) {
           ]}
         >
           {icon && <Icon name={icon} size={16} />}
-          <Text variant="smallStrong" numberOfLines={1} style={styles.label}>
+          <Text
+            variant="smallStrong"
+            maxFontSizeMultiplier={maxTextScale.bar}
+            numberOfLines={1}
+            style={styles.label}
+          >
             {label}
           </Text>
         </View>

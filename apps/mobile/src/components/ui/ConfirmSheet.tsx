@@ -1,7 +1,8 @@
 import { space } from '@farnod/shared/theme'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { Button, type ButtonVariant } from './Button'
+import { ButtonRow } from './ButtonRow'
 import { Prose } from './Prose'
 import { Sheet } from './Sheet'
 
@@ -32,21 +33,12 @@ export function ConfirmSheet({
     <Sheet title={title} onClose={onCancel}>
       <Prose>{message}</Prose>
       {children}
-      <View style={styles.actions}>
-        <Button label={cancelLabel} disabled={busy} style={styles.action} onPress={onCancel} />
-        <Button
-          label={confirmLabel}
-          variant={variant}
-          busy={busy}
-          style={styles.action}
-          onPress={onConfirm}
-        />
-      </View>
+      <ButtonRow style={styles.actions}>
+        <Button label={cancelLabel} disabled={busy} onPress={onCancel} />
+        <Button label={confirmLabel} variant={variant} busy={busy} onPress={onConfirm} />
+      </ButtonRow>
     </Sheet>
   )
 }
 
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: space.sm, marginTop: space.xs },
-  action: { flex: 1 },
-})
+const styles = StyleSheet.create({ actions: { marginTop: space.xs } })

@@ -18,7 +18,7 @@ type Props = Omit<PressableProps, 'children' | 'style'> & {
   style?: StyleProp<ViewStyle>
 }
 
-export function IconButton({ icon, label, tone, iconSize = 22, style, ...rest }: Props) {
+export function IconButton({ icon, label, tone, iconSize = 22, style, onPress, ...rest }: Props) {
   const { colors } = useTheme()
   return (
     <Pressable
@@ -30,6 +30,7 @@ export function IconButton({ icon, label, tone, iconSize = 22, style, ...rest }:
         rest.disabled && styles.disabled,
         style,
       ]}
+      onPress={rest.disabled ? undefined : onPress}
       {...rest}
     >
       <Icon name={icon} size={iconSize} tone={tone} />

@@ -1,4 +1,4 @@
-import { space } from '@farnod/shared/theme'
+import { maxTextScale, space } from '@farnod/shared/theme'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { column } from './Screen'
@@ -11,7 +11,7 @@ export function PageTitle({ title, subtitle, trailing }: Props) {
   return (
     <View style={[column, styles.head]}>
       <View style={styles.words}>
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="display" maxFontSizeMultiplier={maxTextScale.bar}>
           {title}
         </Text>
         {subtitle ? (

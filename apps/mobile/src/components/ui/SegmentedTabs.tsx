@@ -1,4 +1,4 @@
-import { radius, size, space, stroke } from '@farnod/shared/theme'
+import { maxTextScale, radius, size, space, stroke } from '@farnod/shared/theme'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useTheme } from '../../theme/use-theme'
 import { Text } from './Text'
@@ -28,7 +28,7 @@ export function SegmentedTabs<Value extends string>({ tabs, selected, onSelect }
           <Text
             variant="control"
             tone={value === selected ? 'paper' : 'ink'}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={maxTextScale.tight}
             style={styles.label}
           >
             {label}

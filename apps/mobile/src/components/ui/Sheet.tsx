@@ -1,7 +1,7 @@
 import { size, space, stroke } from '@farnod/shared/theme'
 import { TrueSheet } from '@lodev09/react-native-true-sheet'
 import { useLayoutEffect, useRef, type ReactNode } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
 import { useTheme } from '../../theme/use-theme'
 import { IconButton } from './IconButton'
 import { Text } from './Text'
@@ -44,6 +44,8 @@ export function Sheet({ title, onClose, dismissible = true, children }: Props) {
       backgroundStyle={{ backgroundColor: colors.card }}
       dismissible={dismissible}
       scrollableRef={scroller}
+      // Without a handler, Android's Back would close the screen below, and the typed text with it.
+      onDismissAttempt={Keyboard.dismiss}
       onWillDismiss={() => (isUp.current = false)}
       onDidDismiss={onClose}
     >
