@@ -28,7 +28,9 @@ export function fromApprovals(approvals: Approval[]): TimelineItem[] {
 export function interleave(agentItems: TimelineItem[], ownItems: TimelineItem[]): TimelineItem[] {
   const merged = [...agentItems]
   for (const item of ownItems) {
-    merged.splice(merged.findLastIndex(({ at }) => at <= item.at) + 1, 0, item)
+    // A message that joined a turn bears the earlier time at which it was queued.
+    const later = merged.findIndex(({ at }) => at > item.at)
+    merged.splice(later < 0 ? merged.length : later, 0, item)
   }
   return merged
 }
