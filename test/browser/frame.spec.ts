@@ -1,64 +1,164 @@
+import { createServer } from 'node:net'
+import { formatAddress } from '@farnod/shared/schema'
 import type { Page } from '@playwright/test'
 import axe from 'axe-core'
-import { expect, pair, test } from '../support/browser'
-import { field, press } from './machine-steps'
+import type { AgentPane } from '../../dev/rig'
+import { listenOnLoopback, LOOPBACK } from '../../dev/rig/loopback'
+import { expect, openSession, pair, test } from '../support/browser'
+import { field, press, shareComputer, shown } from './machine-steps'
 
 const MIN_TARGET = 44
+const SMALL_PHONE = { width: 320, height: 568 }
 const LONG_NAME = 'ip-172-31-44-201.eu-central-1.compute.internal'
 
-test.use({ viewport: { width: 320, height: 568 }, hasTouch: true })
+test.use({ viewport: SMALL_PHONE, hasTouch: true })
 
-async function findFaults(page: Page) {
-  const { violations } = await page.evaluate<axe.AxeResults>('axe.run()')
-  const misfits = await page
-    .getByRole('button')
-    .or(page.getByRole('tab'))
-    .or(page.getByRole('textbox'))
-    .evaluateAll(
-      (controls, least) =>
-        controls.flatMap((control) => {
+const shared = shareComputer({ name: LONG_NAME })
+let claude: AgentPane
+
+test.beforeAll(async () => {
+  const repo = await shared().makeRepo('storefront', { 'total.ts': 'const total = 1\n' })
+  await repo.write({ 'total.ts': 'const total = 2\n' })
+  claude = await shared().openClaude(repo)
+})
+
+const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).tap()
+
+const findViolations = (page: Page, options: axe.RunOptions = {}) =>
+  page.evaluate(async (given) => {
+    const { violations } = await window.axe.run({ ...given, resultTypes: ['violations'] })
+    return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)
+  }, options)
+
+const findMisfits = (page: Page) =>
+  page
+    .locator('button, input, textarea, [role=button], [role=tab], [role=radio]')
+    .filter({ visible: true })
+    .evaluateAll((controls, least) => {
+      const scrollsSideways = (box) =>
+        box !== null &&
+        (getComputedStyle(box).overflowX === 'auto' || scrollsSideways(box.parentElement))
+      return controls
+        .filter((control) => {
           const { left, right, width, height } = control.getBoundingClientRect()
-          const fits =
-            left >= 0 && right <= innerWidth && Math.round(Math.min(width, height)) >= least
-          return fits
-            ? []
-            : [`too small or off the screen: ${control.ariaLabel ?? control.textContent}`]
-        }),
-      MIN_TARGET,
-    )
-  return [...violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`), ...misfits]
-}
+          const isOff = (left < 0 || right > innerWidth) && !scrollsSideways(control.parentElement)
+          return isOff || Math.round(Math.min(width, height)) < least
+        })
+        .map(
+          (control) => `too small or off the screen: ${control.ariaLabel ?? control.textContent}`,
+        )
+    }, MIN_TARGET)
 
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`Home, pairing and settings suit a small phone and a screen reader, in ${colorScheme}`, async ({
-    page,
-    startComputer,
-  }) => {
-    const check = async (screen: string) => expect.soft(await findFaults(page), screen).toEqual([])
-    const computer = await startComputer({ name: LONG_NAME })
-    await page.emulateMedia({ colorScheme })
-    await page.addInitScript(axe.source)
-    await page.goto('/')
+test('every screen suits a small phone and a screen reader, in light and dark', async ({
+  page,
+  computer,
+}) => {
+  test.slow()
+  let isDark = false
+  // Only colours differ between the themes, so the other one needs only their rule.
+  async function check(screen: string) {
+    const faults = [...(await findViolations(page)), ...(await findMisfits(page))]
+    isDark = !isDark
+    await page.emulateMedia({ colorScheme: isDark ? 'dark' : 'light' })
+    await expect(page.locator('h1').last()).toHaveCSS('color', isDark ? /244/ : /25, 23/)
+    faults.push(...(await findViolations(page, { runOnly: ['color-contrast'] })))
+    expect.soft(faults, screen).toEqual([])
+  }
+  const options = ['Jest', 'Vitest'].map((label) => ({ label, description: `Use ${label}` }))
+  const question = { question: 'Which runner?', header: 'Setup', multiSelect: false, options }
+  computer.model.script('set up', [
+    { say: 'First, **one** question about `total.ts`.' },
+    { tool: 'AskUserQuestion', input: { questions: [question] } },
+    { run: 'rm -rf dist', reason: 'Start afresh' },
+    { say: 'All set up.' },
+  ])
+  await page.goto('/')
+  await page.evaluate(axe.source)
 
-    await expect(page.getByRole('button', { name: 'Pair a computer' })).toBeInViewport({ ratio: 1 })
-    await check('the empty Home')
-    await press(page, 'Pair a computer')
-    await press(page, 'Pair')
-    await expect(page.getByRole('alert')).toHaveCount(2)
-    await check('Pairing')
-    await press(page, 'Back')
+  for (const text of ['A network path', 'Pair a computer']) {
+    await expect(shown(page, text)).toBeInViewport({ ratio: 1 })
+  }
+  await check('the empty Home')
+  await press(page, 'Pair a computer')
+  await press(page, 'Pair')
+  await expect(page.getByRole('alert')).toHaveCount(2)
+  await check('Pairing')
+  await press(page, 'Back')
 
-    await pair(page, computer)
-    await check('Home')
-    await page.getByRole('tab', { name: 'Settings' }).tap()
-    await check('Settings')
-    await press(page, /^Machines/)
-    await check('Machines')
-    await computer.helper.stop()
-    await press(page, /Offline/)
-    await check('a machine that is offline')
-    await press(page, 'Rename')
-    await field(page, 'Name').tap()
-    await check('a sheet')
+  await Promise.all([pair(page, computer), claude.prompt('set up')])
+  await expect(shown(page, 'Which runner?')).toBeVisible()
+  await check('Home')
+
+  await openSession(page, /Claude Code/)
+  await page.getByRole('radio', { name: 'Vitest' }).tap()
+  await check('a question')
+  await press(page, 'Answer')
+  const allow = page.getByRole('button', { name: 'Hold to allow' })
+  await expect(allow).toBeEnabled()
+  await check('a conversation with a card')
+  await press(page, 'Open full screen')
+  await expect(allow).toBeEnabled()
+  await check('the full-screen card')
+  await press(page, 'Deny')
+  await press(page, 'Done')
+  await claude.waitFor('All set up.')
+
+  await openTab(page, 'Diff')
+  await expect(shown(page, 'const total = 2')).toBeVisible()
+  await check('the diff')
+  await openTab(page, 'Terminal')
+  await press(page, 'Take over')
+  await field(page, 'Terminal input').tap()
+  await check('the terminal')
+  await page.setViewportSize({ ...SMALL_PHONE, height: 300 })
+  await expect(shown(page, `Claude Code on ${LONG_NAME}`)).toHaveCount(0)
+  expect.soft(await findMisfits(page), 'the terminal above a keyboard').toEqual([])
+  await page.setViewportSize(SMALL_PHONE)
+  await press(page, 'Back')
+
+  await openTab(page, 'Settings')
+  await check('Settings')
+  await press(page, /^Notifications/)
+  await check('Notifications')
+  await press(page, 'Back')
+  await press(page, /^Machines/)
+  await check('Machines')
+  computer.network.cut()
+  computer.network.reset()
+  await press(page, /Offline/)
+  await check('a machine that is offline')
+  await press(page, 'Rename')
+  await field(page, 'Name').tap()
+  await check('a sheet')
+  computer.network.restore()
+})
+
+test('the app contacts nothing but its paired computers, whatever an agent writes', async ({
+  page,
+  computer,
+  baseURL,
+}) => {
+  let visits = 0
+  const bystander = createServer((socket) => {
+    visits += 1
+    socket.destroy()
   })
-}
+  const lure = `http://${LOOPBACK}:${await listenOnLoopback(bystander.unref())}`
+  computer.model.script('show me', [
+    {
+      say: `![a](${lure}/a.png) <img src="${lure}/b.png"> [c](${lure}/c) ${lure}/d\n\nThat is all.`,
+    },
+  ])
+  const contacts = new Set<string>()
+  const isOwnFile = (url) => url.startsWith(baseURL) && /(\/|\.(js|css|ttf|png))$/.test(url)
+  const note = (contact) => isOwnFile(contact.url()) || contacts.add(contact.url())
+  page.on('request', note).on('websocket', note)
+
+  await Promise.all([pair(page, computer), claude.prompt('show me')])
+  await openSession(page, /Claude Code/)
+  await expect(page.getByRole('paragraph').filter({ hasText: 'That is all.' })).toBeVisible()
+  await press(page, 'Back')
+
+  expect([...contacts]).toEqual([`ws://${formatAddress(computer.helper.address)}/`])
+  expect(visits).toBe(0)
+})

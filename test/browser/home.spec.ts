@@ -1,18 +1,23 @@
+import { OFFLINE_AFTER_MS } from '@farnod/shared/link'
 import type { Locator } from '@playwright/test'
 import { aSession } from '../../dev/fake-link/samples'
-import type { Computer } from '../../dev/rig'
+import type { AgentPane } from '../../dev/rig'
 import { expect, pair, test } from '../support/browser'
-import { press, shown, storedText } from './machine-steps'
+import { press, shareComputer, shown, storedText } from './machine-steps'
 
 const TEN_MINUTES = 600_000
 
-async function askInClaude(computer: Computer) {
+const shared = shareComputer()
+let claude: AgentPane
+
+// The tests stand in the order in which they use this request and the computer up.
+test.beforeAll(async () => {
+  const computer = shared()
   computer.model.script('add zod', [{ run: 'npm install zod' }, { say: 'Done.' }])
-  const pane = await computer.openClaude(await computer.makeRepo('storefront', { 'a.txt': 'a' }))
-  await pane.prompt('add zod')
-  await pane.waitForDialog()
-  return pane
-}
+  claude = await computer.openClaude(await computer.makeRepo('storefront', { 'a.txt': 'a' }))
+  await claude.prompt('add zod')
+  await claude.waitForDialog()
+})
 
 async function secondsWaited(row: Locator) {
   const wait = await row.getByText(/^\d+[sm]$/).innerText()
@@ -24,6 +29,35 @@ async function expectRisingWait(row: Locator) {
   await expect.poll(() => secondsWaited(row), { timeout: 65_000 }).toBeGreaterThan(before)
 }
 
+for (const [side, clockSkewMs] of [
+  ['ahead', TEN_MINUTES],
+  ['behind', -TEN_MINUTES],
+] as const) {
+  test(`a relaunch shows cached facts with true ages, with the phone's clock ten minutes ${side}`, async ({
+    page,
+    computer,
+  }) => {
+    await page.clock.setSystemTime(Date.now() + clockSkewMs)
+    await pair(page, computer)
+    await expect.poll(() => storedText(page)).toContain('npm install zod')
+
+    computer.network.cut()
+    await page.reload()
+    const row = page.getByRole('button', { name: /Claude Code.*npm install zod/ })
+    await expectRisingWait(row)
+    expect(await secondsWaited(row)).toBeLessThan(300)
+    await expect(shown(page, /^Connected/)).toHaveCount(0)
+
+    await page.clock.fastForward(OFFLINE_AFTER_MS)
+    await expect(
+      shown(page, /^Can't reach the computer — last seen (\d+s|[12]m) ago$/),
+    ).toBeVisible()
+    computer.network.restore()
+    await expect(shown(page, /^Connected/)).toBeVisible()
+    expect(await secondsWaited(row)).toBeLessThan(300)
+  })
+}
+
 test("Acceptance check 3: a waiting session's row shows its request and a rising wait", async ({
   page,
   computer,
@@ -33,7 +67,7 @@ test("Acceptance check 3: a waiting session's row shows its request and a rising
     const pane = await computer.openCodex(await computer.makeRepo('billing', { 'a.txt': 'a' }))
     await pane.prompt('look around')
   }
-  const [claude] = await Promise.all([askInClaude(computer), idleInCodex(), pair(page, computer)])
+  await Promise.all([idleInCodex(), pair(page, computer)])
 
   const rows = page
     .getByRole('button', { name: /Claude Code|Codex/ })
@@ -50,35 +84,6 @@ test("Acceptance check 3: a waiting session's row shows its request and a rising
   await claude.answer('no')
   await expect(page.getByRole('heading', { name: 'All clear' })).toBeVisible()
 })
-
-for (const [side, clockSkewMs] of [
-  ['ahead', TEN_MINUTES],
-  ['behind', -TEN_MINUTES],
-] as const) {
-  test(`a relaunch shows cached facts with true ages, with the phone's clock ten minutes ${side}`, async ({
-    page,
-    computer,
-  }) => {
-    await page.clock.setSystemTime(Date.now() + clockSkewMs)
-    await Promise.all([askInClaude(computer), pair(page, computer)])
-    await expect.poll(() => storedText(page)).toContain('npm install zod')
-
-    computer.network.cut()
-    await page.reload()
-    const row = page.getByRole('button', { name: /Claude Code.*npm install zod/ })
-    await expectRisingWait(row)
-    expect(await secondsWaited(row)).toBeLessThan(300)
-    await expect(shown(page, /^Connected/)).toHaveCount(0)
-
-    computer.network.reset()
-    await expect(
-      shown(page, /^Can't reach the computer — last seen (\d+s|[12]m) ago$/),
-    ).toBeVisible()
-    computer.network.restore()
-    await expect(shown(page, /^Connected/)).toBeVisible()
-    expect(await secondsWaited(row)).toBeLessThan(300)
-  })
-}
 
 test('with 200 sessions Home draws only the rows in reach, and keeps its place under a session', async ({
   page,

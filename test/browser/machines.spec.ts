@@ -60,37 +60,34 @@ test("Acceptance check 12: a removed machine's projects vanish from Home", async
   expect(await phonesOf(studio)).toHaveLength(1)
 })
 
-test('removing an offline machine shows a command that finishes the job', async ({
-  page,
-  computer,
-}) => {
+test('either side can end a pairing without the other', async ({ page, computer }) => {
   await pair(page, computer)
   await expectLink(page, computer, 'Connected')
-  await computer.helper.stop()
-  await expectLink(page, computer, 'Offline')
-  await remove(page, computer)
 
-  const command = await shown(page, /^farnod unpair /).innerText()
-  expect(await computer.helper.cli(command.split(' ').slice(1))).toMatchObject({ code: 0 })
-  expect((await computer.helper.cli(['phones'])).stdout).toContain('No phone is paired')
+  await test.step('a phone that the computer unpairs says so, and can pair again', async () => {
+    await computer.helper.cli(['unpair', 'Browser'])
+    await expectLink(page, computer, 'Unpaired')
+    await page.reload()
+    await expect(page.getByRole('alert')).toContainText('The computer has unpaired this phone')
+    await pair(page, computer)
+    await expectLink(page, computer, 'Connected')
+  })
+
+  await test.step('removing an offline machine shows a command that finishes the job', async () => {
+    await computer.helper.stop()
+    await expectLink(page, computer, 'Offline')
+    await remove(page, computer)
+    const command = await shown(page, /^farnod unpair /).innerText()
+    expect(await computer.helper.cli(command.split(' ').slice(1))).toMatchObject({ code: 0 })
+    expect((await computer.helper.cli(['phones'])).stdout).toContain('No phone is paired')
+  })
 })
 
-test('a phone that the computer unpairs says so, and can pair again', async ({
+test('a computer is known by its key, so one that moved needs no new code', async ({
   page,
   computer,
+  guard,
 }) => {
-  await pair(page, computer)
-  await expectLink(page, computer, 'Connected')
-  await computer.helper.cli(['unpair', 'Browser'])
-
-  await expectLink(page, computer, 'Unpaired')
-  await page.reload()
-  await expect(page.getByRole('alert')).toContainText('The computer has unpaired this phone')
-  await pair(page, computer)
-  await expectLink(page, computer, 'Connected')
-})
-
-test('a computer that moved needs no new code', async ({ page, computer, guard }) => {
   const vpn = await startNetwork(computer.helper.findPort)
   const inUse = page.getByText('In use').locator('../..')
   guard.allowHost(formatAddress(vpn.address))
@@ -114,19 +111,15 @@ test('a computer that moved needs no new code', async ({ page, computer, guard }
     await press(page, new RegExp(`^${computer.name} Connected`))
     await expect(inUse).toContainText(formatAddress(computer.helper.address))
   })
-})
 
-test('another key at the old address is refused, and the app says so', async ({
-  page,
-  computer,
-}) => {
-  await pair(page, computer)
-  await computer.helper.stop()
-  await rm(computer.folders.farnodHome, { recursive: true })
-  await computer.helper.start()
-
-  await expect(page.getByRole('alert')).toContainText('A computer with another key answers')
-  await expectLink(page, computer, 'Offline')
-  await press(page, 'Edit its address')
-  await expect(field(page, 'Address')).toHaveValue(formatAddress(computer.helper.address))
+  await test.step('another key at the old address is refused, and the app says so', async () => {
+    await press(page, 'Back')
+    await computer.helper.stop()
+    await rm(computer.folders.farnodHome, { recursive: true })
+    await computer.helper.start()
+    await expect(page.getByRole('alert')).toContainText('A computer with another key answers')
+    await expectLink(page, computer, 'Offline')
+    await press(page, 'Edit its address')
+    await expect(field(page, 'Address')).toHaveValue(formatAddress(vpn.address))
+  })
 })

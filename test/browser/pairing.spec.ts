@@ -4,7 +4,9 @@ import type { Page } from '@playwright/test'
 import { WebSocketServer } from 'ws'
 import { listenOnLoopback, LOOPBACK } from '../../dev/rig/loopback'
 import { expect, pair, test } from '../support/browser'
-import { field, openMachines, press, shown, storedText } from './machine-steps'
+import { field, openMachines, press, shareComputer, shown, storedText } from './machine-steps'
+
+shareComputer()
 
 async function openPairing(page: Page) {
   await page.goto('/')
@@ -119,6 +121,8 @@ test('pairing again, typed as people type, keeps one machine and its name', asyn
   guard,
 }) => {
   const { port } = computer.helper.address
+  const countPhones = async () => (await computer.helper.status()).phones.length
+  const others = await countPhones()
   guard.allowHost(`localhost:${port}`)
   await pair(page, computer)
   await press(page, new RegExp(`^${computer.name} Connected`))
@@ -136,6 +140,6 @@ test('pairing again, typed as people type, keeps one machine and its name', asyn
     await type(page, address, code)
     await expect(page.getByRole('heading', { name: 'Attic Connected' })).toBeVisible()
     await expect(shown(page, '0 sessions on 1 computer')).toBeVisible()
-    await expect.poll(async () => (await computer.helper.status()).phones).toHaveLength(1)
+    await expect.poll(countPhones).toBe(others + 1)
   }
 })

@@ -5,14 +5,16 @@ const FAILED_CONNECTION = /^WebSocket connection to '.*' failed/
 
 const guards = new WeakMap<BrowserContext, Guard>()
 
-/** Notes every console error, and every request that goes past the page and its computers. */
+/** Notes every console error or warning, and every request that goes past the page and its computers. */
 export function guardContext(context: BrowserContext, appUrl: string) {
   const hosts = new Set([new URL(appUrl).host])
   const expectedErrors = [FAILED_CONNECTION]
   const errors: string[] = []
   const urls: string[] = []
 
-  context.on('console', (message) => message.type() === 'error' && errors.push(message.text()))
+  context.on('console', (message) => {
+    if (['error', 'warning'].includes(message.type())) errors.push(message.text())
+  })
   context.on('weberror', (fault) => errors.push(fault.error().stack ?? fault.error().message))
   context.on('request', (request) => urls.push(request.url()))
   context.on('page', (page) => page.on('websocket', (socket) => urls.push(socket.url())))
