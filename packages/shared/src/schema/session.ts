@@ -23,7 +23,7 @@ export const sessionSchema = z.object({
   state: z.enum(['idle', 'running', 'waiting', 'ended']),
   turnStartedAt: z.nullable(timeSchema),
   tmuxTarget: z.nullable(z.string()),
-  /** With `turns`, a message starts or joins a turn. With `queue`, it waits for the turn to end. */
+  /** With `turns`, a message starts or joins a turn. With `queue`, the agent takes it in time. */
   steering: z.enum(['turns', 'queue']),
   capabilities: z.object({
     send: capabilitySchema,
