@@ -4,11 +4,6 @@ body {
   -webkit-font-smoothing: antialiased;
 }
 
-/* Text in a row gives way to its neighbours, as on a phone, however long its words. */
-:where([dir='auto']) {
-  min-width: 0;
-}
-
 /* A multiline field grows with its text, as on a phone. */
 textarea {
   field-sizing: content;

@@ -8,8 +8,8 @@ import { Terminal } from '../components/terminal/Terminal'
 import { column, EmptyState, ItemBoundary, LoadingState, Screen } from '../components/ui'
 import { useCramped } from '../hooks/use-cramped'
 import { useLinkState } from '../hooks/use-link'
-import { useSession } from '../hooks/use-session'
 import type { ScreenProps } from '../navigation/types'
+import { useSessionStore } from '../stores/sessions'
 
 function MissingSession({ machineId }: { machineId: string }) {
   if (useLinkState(machineId) !== 'connected') {
@@ -26,18 +26,20 @@ function MissingSession({ machineId }: { machineId: string }) {
 
 export function SessionScreen({ route, navigation }: ScreenProps<'Session'>) {
   const { machineId, sessionId, tab = 'conversation' } = route.params
-  const session = useSession(machineId, sessionId)
+  // Following the whole session would redraw the open tab on each of its updates.
+  const notice = useSessionStore((sessions) => sessions[machineId]?.[sessionId]?.notice)
+  const exists = notice !== undefined
   const ids = { machineId, sessionId }
   const cramped = useCramped()
-  const tabs = session && (
+  const tabs = exists && (
     <SessionTabs tab={tab} onSelect={(selected) => navigation.setParams({ tab: selected })} />
   )
   return (
-    <Screen scroll={!session} header={<SessionHeader {...ids} foldedTo={cramped && tabs} />}>
-      {session ? (
+    <Screen scroll={!exists} header={<SessionHeader {...ids} foldedTo={cramped && tabs} />}>
+      {exists ? (
         <>
           <View style={column}>
-            {session.notice ? <SessionNotice key={session.notice} text={session.notice} /> : null}
+            {notice ? <SessionNotice key={notice} text={notice} /> : null}
             {!cramped && tabs}
           </View>
           <ItemBoundary key={`${machineId} ${sessionId}`} item={tab}>

@@ -1,5 +1,7 @@
 import { isClosed } from '@farnod/shared/schema'
+import { useIsFocused } from '@react-navigation/native'
 import { useMemo } from 'react'
+import { useStore, type StoreApi } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 import { useMachines } from '../../hooks/use-machine'
 import { useApprovalStore } from '../../stores/approvals'
@@ -7,10 +9,17 @@ import { isOutOfReach, linkOf, useLinkStore } from '../../stores/links'
 import { useSessionStore } from '../../stores/sessions'
 import { entriesOf, fleetItems, type FleetItem, type MachineFleet } from './fleet-items'
 
+/** Follows a store only while the screen shows, so that Home costs nothing under a session. */
+function useWhileShown<State>(store: StoreApi<State>): State {
+  const isShown = useIsFocused()
+  const held = useMemo(() => (isShown ? null : store.getState()), [isShown, store])
+  return useStore(store, (state) => held ?? state)
+}
+
 export function useFleets(): MachineFleet[] {
   const machines = useMachines()
-  const sessions = useSessionStore()
-  const requests = useApprovalStore()
+  const sessions = useWhileShown(useSessionStore)
+  const requests = useWhileShown(useApprovalStore)
   const outOfReach = useLinkStore(
     useShallow((links) => machines.filter(({ id }) => isOutOfReach(linkOf(links, id).state))),
   )

@@ -69,6 +69,6 @@ export function Sheet({ title, onClose, dismissible = true, children }: Props) {
 const styles = StyleSheet.create({
   content: { gap: space.md, padding: space.lg, borderTopWidth: stroke.outline },
   head: { flexDirection: 'row', alignItems: 'flex-start', gap: space.lg },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   close: { margin: -9 },
 })
