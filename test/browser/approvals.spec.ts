@@ -250,6 +250,8 @@ for (const agent of ['claude', 'codex'] as const) {
         await page.getByRole('radio', { name: 'Vitest' }).click()
         await page.getByRole('checkbox', { name: 'Chromium' }).click()
         await page.getByRole('checkbox', { name: 'WebKit' }).click()
+        await button(page, 'Open full screen').click()
+        await expect(button(page, 'Open full screen')).toBeHidden()
         const send = page.getByRole('button', { name: /^(Send answers?|Answer)$/ })
         await expect(send).toBeDisabled()
         await page

@@ -14,6 +14,9 @@ const NOTHING_TYPED: AnswerTexts = { note: '', replies: {} }
 /** What the user typed on a card and the agent doesn't have yet, by machine and request. */
 const useAnswerTextStore = create<z.infer<typeof stateSchema>>(() => ({}))
 
+/** The choices ticked so far, by request and question, which both forms of a card share. */
+export const usePickStore = create<Record<string, Map<string, string[]>>>(() => ({}))
+
 export function useAnswerTexts(machineId: string, requestId: string): AnswerTexts {
   return useAnswerTextStore((state) => state[machineId]?.[requestId] ?? NOTHING_TYPED)
 }

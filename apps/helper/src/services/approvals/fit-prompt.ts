@@ -9,7 +9,7 @@ const MAX_CAPTION_LENGTH = 4000
 const MAX_CAPTIONS = 1000
 const MAX_LENGTH_OF_ALL_CAPTIONS = 60_000
 
-const TOO_LARGE = 'Nothing is allowed unread, so this can be allowed only on the computer.'
+const TOO_LARGE = "A card can't allow what it can't show. Use the terminal or the keyboard."
 const REASON_CUT = "The agent's reason is too long to show in full."
 const CHOICE_LEFT_OUT = 'A choice that is too long to show here is offered only on the computer.'
 

@@ -1,7 +1,9 @@
 import { isClosed } from '@farnod/shared/schema'
 import { space } from '@farnod/shared/theme'
 import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { Request } from '../../services/request'
 import { Button, column, Footer, Text } from '../ui'
 import { AnswerControls } from './AnswerControls'
@@ -12,6 +14,9 @@ import { RequestFrame } from './RequestFrame'
 import { RequestStatus } from './RequestStatus'
 import { useCard } from './use-card'
 
+// With less room, pinned buttons would leave none for the command.
+const MIN_HEIGHT_TO_PIN = 700
+
 type Props = { machineId: string; request: Request }
 
 export function FullCard(card: Props) {
@@ -20,7 +25,19 @@ export function FullCard(card: Props) {
     card.request,
   )
   const navigation = useNavigation()
-  const { height } = useWindowDimensions()
+  const { height, fontScale } = useWindowDimensions()
+  const { bottom } = useSafeAreaInsets()
+  // Decided once, so that the keyboard can't move the buttons. A question's fields need the room.
+  const [pinned] = useState(
+    card.request.kind !== 'question' && height / fontScale >= MIN_HEIGHT_TO_PIN,
+  )
+  const actions = (
+    <View style={styles.actions}>
+      <RequestStatus {...card} cannotAllow={cannotAllow} />
+      {options && <AnswerControls {...card} options={options} form={form} />}
+      {isClosed(card.request.state) && <Button label="Done" onPress={() => navigation.goBack()} />}
+    </View>
+  )
   return (
     <>
       <ScrollView
@@ -43,21 +60,19 @@ export function FullCard(card: Props) {
             </Fact>
           </View>
         )}
+        {!pinned && <View style={{ paddingBottom: bottom }}>{actions}</View>}
       </ScrollView>
-      <Footer>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          style={{ maxHeight: height / 2 }}
-          contentContainerStyle={styles.actions}
-        >
-          <RequestStatus {...card} cannotAllow={cannotAllow} />
-          {options && <AnswerControls {...card} options={options} form={form} />}
-          {isClosed(card.request.state) && (
-            <Button label="Done" onPress={() => navigation.goBack()} />
-          )}
-        </ScrollView>
-      </Footer>
+      {pinned && (
+        <Footer>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={{ maxHeight: height / 2 }}
+          >
+            {actions}
+          </ScrollView>
+        </Footer>
+      )}
     </>
   )
 }

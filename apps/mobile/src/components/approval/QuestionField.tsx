@@ -68,7 +68,7 @@ export function QuestionField({ question, form, disabled }: Props) {
 }
 
 const styles = StyleSheet.create({
-  question: { gap: space.sm },
+  question: { gap: space.sm, marginTop: space.sm },
   choice: {
     minHeight: size.touch,
     flexDirection: 'row',

@@ -1,17 +1,18 @@
 import { replyFault, type Question } from '@farnod/shared/schema'
 import { useState } from 'react'
-import { keepAnswerTexts, useAnswerTexts } from '../../stores/answer-texts'
+import { keepAnswerTexts, useAnswerTexts, usePickStore } from '../../stores/answer-texts'
 
 /** What the user has picked and typed on one card. A secret reply is never stored. */
 export function useAnswerForm(machineId: string, requestId: string, questions: Question[]) {
   const texts = useAnswerTexts(machineId, requestId)
-  const [picks, setPicks] = useState(new Map<string, string[]>())
+  const picks = usePickStore((all) => all[requestId])
   const [secrets, setSecrets] = useState(new Map<string, string>())
   const stored = new Map(Object.entries(texts.replies))
 
-  const pickedFor = ({ id }: Question) => picks.get(id) ?? []
+  const pickedFor = ({ id }: Question) => picks?.get(id) ?? []
   const typedFor = ({ id }: Question) => secrets.get(id) ?? stored.get(id) ?? ''
-  const setPicked = ({ id }: Question, labels: string[]) => setPicks(new Map(picks).set(id, labels))
+  const setPicked = ({ id }: Question, labels: string[]) =>
+    usePickStore.setState({ [requestId]: new Map(picks).set(id, labels) })
 
   function setTyped({ id, freeText }: Question, text: string) {
     if (freeText === 'secret') return setSecrets(new Map(secrets).set(id, text))
