@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process'
-import { existsSync } from 'node:fs'
-import { basename, dirname } from 'node:path'
+import { existsSync, realpathSync } from 'node:fs'
+import { basename, dirname, join } from 'node:path'
 import type { Project } from '@farnod/shared/schema'
 import { digest } from '../../digest'
 
@@ -14,6 +14,11 @@ export type Repository = {
 const GIT_TIMEOUT_MS = 2000
 
 export function findRepository(folder: string): Repository {
+  // The usual case needs no git, whose start holds up the whole helper.
+  if (existsSync(join(folder, '.git/HEAD'))) {
+    const top = realpathSync.native(folder)
+    return { worktree: top, project: projectAt(top) }
+  }
   const git = existsSync(folder)
     ? spawnSync(
         'git',
@@ -24,6 +29,7 @@ export function findRepository(folder: string): Repository {
           '--path-format=absolute',
           '--show-toplevel',
           '--git-common-dir',
+          '--is-inside-work-tree',
         ],
         {
           encoding: 'utf8',
@@ -31,8 +37,11 @@ export function findRepository(folder: string): Repository {
         },
       )
     : null
-  const [worktree, gitFolder] = git?.status === 0 ? git.stdout.split('\n') : []
-  if (!worktree || !gitFolder) return { worktree: null, project: projectAt(folder) }
+  const [worktree, gitFolder, isInside] = git?.status === 0 ? git.stdout.split('\n') : []
+  // With `core.worktree`, git can name a folder that the session isn't in.
+  if (!worktree || !gitFolder || isInside !== 'true') {
+    return { worktree: null, project: projectAt(folder) }
+  }
 
   const mainWorktree = basename(gitFolder) === '.git' ? dirname(gitFolder) : worktree
   return { worktree, project: projectAt(mainWorktree) }

@@ -166,7 +166,7 @@ export class Turns {
   }
 
   private publish(thread: Thread, entries: Entry[]): void {
-    const items = isTop(thread) ? toAgentItems(entries) : []
+    const items = isTop(thread) ? toAgentItems(entries, thread.cwd) : []
     if (items.length > 0) this.parts.host.itemsChanged(thread.id, items)
   }
 }

@@ -1,9 +1,9 @@
-import { relative } from 'node:path'
 import type { DiffFile } from '@farnod/shared/schema'
 import * as z from 'zod/mini'
 import { isTooLargeToDiff } from '../../../approvals/fit-prompt'
 import { diffFromPatch, diffTexts } from '../../../diff/diff-texts'
 import type { Action, Grant } from '../../../risk/subject'
+import { shortPath } from '../../short-path'
 import type { FileChange } from '../wire/item'
 import { choice, detail, ENDS_TURN, REDIRECT, type Card, type Context } from './card'
 
@@ -44,7 +44,7 @@ export function fileChangeCard(
 ): Card | null {
   const item = running.findLast(({ id }) => id === itemId)
   if (item?.type !== 'fileChange') return null
-  const name: Naming = (path) => (path.startsWith(`${cwd}/`) ? relative(cwd, path) : path)
+  const name: Naming = (path) => shortPath(path, cwd)
   const actions = item.changes.map(toAction)
   if (grantRoot) actions.push({ kind: 'access', path: grantRoot, mode: 'write' })
   const forSession = {

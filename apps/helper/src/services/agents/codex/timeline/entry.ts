@@ -2,6 +2,7 @@ import { basename } from 'node:path'
 import { shorten } from '@farnod/shared/text'
 import { digest } from '../../../../digest'
 import type { AgentItem } from '../../agent'
+import { shortPath } from '../../short-path'
 import { unwrapShell } from '../shell-words'
 import type { Item } from '../wire/item'
 import type { Turn } from '../wire/thread'
@@ -113,12 +114,12 @@ function commandAction(parts: { type: string }[]): Tool['action'] {
   return parts.every(({ type }) => type === 'read') ? 'read' : 'search'
 }
 
-function headline(item: Item): [Tool['action'], string] {
+function headline(item: Item, cwd: string | undefined): [Tool['action'], string] {
   switch (item.type) {
     case 'commandExecution':
       return [commandAction(item.commandActions), unwrapShell(item.command).script]
     case 'fileChange':
-      return ['edit', item.changes.map(({ path }) => basename(path)).join(', ')]
+      return ['edit', item.changes.map(({ path }) => shortPath(path, cwd)).join(', ')]
     case 'mcpToolCall':
       return ['other', `${item.server}.${item.tool}`]
     case 'webSearch':
@@ -130,7 +131,7 @@ function headline(item: Item): [Tool['action'], string] {
   }
 }
 
-function toAgentItem({ id, at, item }: Entry): AgentItem {
+function toAgentItem({ id, at, item }: Entry, cwd: string | undefined): AgentItem {
   switch (item.type) {
     case 'userMessage':
       return { kind: 'message', id, at, author: 'keyboard', text: wholeText(item) }
@@ -144,7 +145,7 @@ function toAgentItem({ id, at, item }: Entry): AgentItem {
     case 'contextCompaction':
       return { kind: 'system', id, at, text: wholeText(item) }
     default: {
-      const [action, line] = headline(item)
+      const [action, line] = headline(item, cwd)
       const text = shorten(line, MAX_LINE_LENGTH)
       return { kind: 'tool', id, at, action, status: toolStatus(item), text }
     }
@@ -152,6 +153,8 @@ function toAgentItem({ id, at, item }: Entry): AgentItem {
 }
 
 /** A message shows from its first word. */
-export function toAgentItems(entries: Entry[]): AgentItem[] {
-  return entries.map(toAgentItem).filter(({ kind, text }) => kind !== 'message' || text !== '')
+export function toAgentItems(entries: Entry[], cwd: string | undefined): AgentItem[] {
+  return entries
+    .map((entry) => toAgentItem(entry, cwd))
+    .filter(({ kind, text }) => kind !== 'message' || text !== '')
 }

@@ -40,7 +40,7 @@ export class Reader {
 
   async page(threadId: string, cursor: string | null): ReturnType<Agent['readPage']> {
     const { position = null, until = Infinity } = cursor === null ? {} : parseCursor(cursor)
-    const unrecorded = this.threads.get(threadId)?.unrecorded
+    const { unrecorded, cwd } = this.threads.get(threadId) ?? {}
     // Taken first: an item that ends during the call may be in neither place after it.
     const running = position ? [] : (unrecorded?.running ?? [])
     const { entries, since, earlier } = await readHistory(this.connection, threadId, position)
@@ -52,7 +52,7 @@ export class Reader {
       .map((entry) => ({ ...entry, at: Math.min(Math.max(entry.at || latest, since), until) }))
       .sort((a, b) => a.at - b.at)
     return {
-      items: toAgentItems(page),
+      items: toAgentItems(page, cwd),
       before: earlier && JSON.stringify({ position: earlier, until: page[0]?.at ?? latest }),
     }
   }
