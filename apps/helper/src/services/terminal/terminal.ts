@@ -16,6 +16,9 @@ const REREAD_MS = 1000
 /** Codex takes text that comes at once for a paste, and an Enter this soon for a part of it. */
 const BURST_MS = 200
 
+/** The user waits for a key's echo and not for its receipt, so the echo gets to go first. */
+const ECHO_LEAD_MS = 4
+
 type Viewer = { onFrame(frame: TerminalFrame): void; onEnd(): void }
 
 /** One phone's view of one pane. It is read-only but for the time that the phone has control. */
@@ -85,6 +88,7 @@ export class Terminal {
     const sending = sendInput(this.tmux, this.pane.id, input)
     this.pump.noteKeys()
     await sending
+    await delay(ECHO_LEAD_MS)
   }
 
   close(): void {
