@@ -1,5 +1,6 @@
 import { Refusal } from '@farnod/shared/schema'
 import { showValue, type ToolInput } from '../tools'
+import type { Entry } from './entries'
 import type { Follower } from './follower'
 import { blocksOf, plainText } from './record'
 
@@ -16,15 +17,14 @@ function showInput({ command, description, ...others }: ToolInput): string {
 }
 
 async function readOutput({ file, end }: Follower, callId: string, from: number): Promise<string> {
-  for await (const rows of file.rowsFrom(from, Math.min(from + MAX_RESULT_DISTANCE_BYTES, end))) {
-    const row = rows.find(({ entries }) =>
-      entries.some((entry) => entry.type === 'result' && entry.callId === callId),
-    )
-    const record = row && (await file.recordAt(row.start, end))
-    const result = record && blocksOf(record).find((block) => block.tool_use_id === callId)
-    if (result) return plainText(result.content)
-  }
-  return ''
+  const row = await file.findRow(
+    from,
+    Math.min(from + MAX_RESULT_DISTANCE_BYTES, end),
+    (entry) => entry.type === 'result' && entry.callId === callId,
+  )
+  const record = row && (await file.recordAt(row.start, end))
+  const result = record && blocksOf(record).find((block) => block.tool_use_id === callId)
+  return result ? plainText(result.content) : ''
 }
 
 /** The whole of a message, or a tool call's input and then its output. */
@@ -43,9 +43,7 @@ export async function readItemText(follower: Follower, itemId: string): Promise<
 }
 
 export async function readFirstPrompt({ file, end }: Follower): Promise<string | null> {
-  for await (const rows of file.rowsFrom(0, Math.min(MAX_HEAD_BYTES, end))) {
-    const prompt = rows.flatMap((row) => row.entries).find((entry) => entry.type === 'prompt')
-    if (prompt) return prompt.item.text
-  }
-  return null
+  const isPrompt = (entry: Entry) => entry.type === 'prompt'
+  const row = await file.findRow(0, Math.min(MAX_HEAD_BYTES, end), isPrompt)
+  return row?.entries.find(isPrompt)?.item.text ?? null
 }

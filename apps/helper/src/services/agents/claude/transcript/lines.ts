@@ -44,8 +44,9 @@ function wholeLines(chunk: Buffer, position: number, from: number): Line[] {
 /** Where the line that reaches up to `position` starts. */
 export async function findLineStart(file: FileHandle, position: number): Promise<number> {
   const buffer = Buffer.allocUnsafe(Math.min(SCAN_BYTES, position))
-  for (let end = position; end > 0; end -= SCAN_BYTES) {
-    const start = Math.max(end - SCAN_BYTES, 0)
+  // Most often the very last byte is the newline.
+  for (let end = position, step = 1; end > 0; end -= step, step = SCAN_BYTES) {
+    const start = Math.max(end - step, 0)
     const newline = (await readRange(file, start, end, buffer)).lastIndexOf(NEWLINE)
     if (newline >= 0) return start + newline + 1
   }

@@ -42,19 +42,20 @@ export class TranscriptFile {
 
   /** In batches, so that a listener hears of records that were written together at once. */
   async *rowsFrom(start: number, limit: number): AsyncGenerator<Row[]> {
-    if (start >= limit) return
-    const file = await open(this.path)
-    try {
-      while (start < limit) {
-        const lines = await readLinesFrom(file, start, limit)
-        const last = lines.at(-1)
-        if (!last) return
-        yield lines.map((line) => this.toRow(line))
-        start = last.end
-      }
-    } finally {
-      await file.close()
+    for await (const lines of this.linesFrom(start, limit)) {
+      yield lines.map((line) => this.toRow(line))
     }
+  }
+
+  /** Parses no further than the first row that has a wanted entry. */
+  async findRow(start: number, limit: number, isWanted: (entry: Entry) => boolean) {
+    for await (const lines of this.linesFrom(start, limit)) {
+      for (const line of lines) {
+        const row = this.toRow(line)
+        if (row.entries.some(isWanted)) return row
+      }
+    }
+    return null
   }
 
   async recordAt(start: number, limit: number): Promise<TranscriptRecord | null> {
@@ -75,6 +76,22 @@ export class TranscriptFile {
 
   forgetRows(): void {
     this.longRows.clear()
+  }
+
+  private async *linesFrom(start: number, limit: number): AsyncGenerator<Line[]> {
+    if (start >= limit) return
+    const file = await open(this.path)
+    try {
+      while (start < limit) {
+        const lines = await readLinesFrom(file, start, limit)
+        const last = lines.at(-1)
+        if (!last) return
+        yield lines
+        start = last.end
+      }
+    } finally {
+      await file.close()
+    }
   }
 
   private async withFile<T>(use: (file: FileHandle) => Promise<T>): Promise<T> {
