@@ -20,6 +20,8 @@ export type ComputerOptions = {
   /** How far the helper's clock is ahead of the real one. */
   clockSkewMs?: number
   env?: Environment
+  /** A folder that doesn't exist yet, in place of one under .rig/. It is removed at the end. */
+  root?: string
   /** Claude Code's settings.json. */
   claudeSettings?: object
   /** TOML for Codex's config.toml. */
@@ -34,13 +36,14 @@ export async function startComputer(options: ComputerOptions = {}) {
   const programs = locatePrograms()
   const model = await startModel()
   const network = await startNetwork(() => helper.findPort())
-  const host = await createHost(programs, model.url, {
+  const env = {
     RIG_NAME: name,
     RIG_CODE: options.code === 'random' ? '' : PAIRING_CODE,
     RIG_PORT: String(network.address.port),
     RIG_CLOCK_SKEW_MS: String(options.clockSkewMs ?? 0),
     ...options.env,
-  })
+  }
+  const host = await createHost(programs, model.url, env, options.root)
   const helper: Helper = createHelper(host, network.address)
   const codex = await setUpCodex(host, model.url, options.codexConfig)
   await configureClaude(host, options.claudeSettings)

@@ -52,15 +52,22 @@ export function hasEnded(child: ChildProcess): boolean {
   return child.exitCode !== null || child.signalCode !== null
 }
 
+/** The root is swept in the end, so a folder that is already there is refused. */
+async function makeRoot(wanted: string | undefined): Promise<string> {
+  if (wanted) return mkdir(wanted, { mode: 0o700 }).then(() => wanted)
+  await mkdir(join(CHECKOUT, '.rig'), { recursive: true })
+  return mkdtemp(join(CHECKOUT, '.rig/'))
+}
+
 /** The bare computer: its folders, its environment, and the one way to start a process on it. */
 export async function createHost(
   programs: Record<string, string>,
   modelUrl: string,
   extraEnv: Environment,
+  root?: string,
 ) {
-  await mkdir(join(CHECKOUT, '.rig'), { recursive: true })
   const folders = foldersIn(
-    await realpath(await mkdtemp(join(CHECKOUT, '.rig/'))),
+    await realpath(await makeRoot(root)),
     await realpath(await mkdtemp('/tmp/rig-')),
   )
   const env = { ...buildEnvironment(folders, modelUrl), ...extraEnv }
