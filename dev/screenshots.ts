@@ -12,10 +12,8 @@ import { CHECKOUT } from './rig/programs'
 import { serveApp } from './rig/serve-app'
 
 const PICTURE = 'docs/screenshots.png'
-const PHONE = { width: 390, height: 840 }
+const PHONE = { width: 390, height: 844 }
 const GAP = 20
-/** Twice a README's width in all, which keeps the file under 400 KB. */
-const SCALE = 0.9
 
 const starting: Promise<Computer>[] = []
 
@@ -66,15 +64,14 @@ async function photograph(page: Page): Promise<Buffer[]> {
 async function compose(browser: Browser, screens: Buffer[]) {
   const page = await browser.newPage({
     viewport: { width: screens.length * (PHONE.width + GAP) + GAP, height: PHONE.height + 2 * GAP },
-    deviceScaleFactor: SCALE,
   })
   await page.setContent(`
     <style>
-      body { display: flex; gap: ${GAP}px; margin: ${GAP}px }
-      img { width: ${PHONE.width}px; border-radius: 24px; outline: 2px solid ${palettes.dark.outline} }
+      body { display: flex; gap: ${GAP}px; margin: ${GAP}px; background: ${palettes.dark.outline} }
+      img { width: ${PHONE.width}px; border-radius: 24px }
     </style>
     ${screens.map((png) => `<img src="data:image/png;base64,${png.toString('base64')}">`).join('')}`)
-  await page.screenshot({ path: join(CHECKOUT, PICTURE), omitBackground: true })
+  await page.screenshot({ path: join(CHECKOUT, PICTURE) })
 }
 
 async function run(browser: Browser) {
@@ -82,11 +79,7 @@ async function run(browser: Browser) {
     serveApp({ purpose: 'test' }),
     ...CASTS.map(stage),
   ])
-  const page = await browser.newPage({
-    baseURL: app.url,
-    viewport: PHONE,
-    deviceScaleFactor: SCALE,
-  })
+  const page = await browser.newPage({ baseURL: app.url, viewport: PHONE })
   for (const computer of computers) await pair(page, computer)
   await compose(browser, await photograph(page))
   console.log(`Wrote ${PICTURE}`)

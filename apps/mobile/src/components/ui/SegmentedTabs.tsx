@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
   },
   // Evens the tabs out, yet lets a long label in large type take the room that it needs.
-  label: { minWidth: 72, textAlign: 'center' },
+  label: { minWidth: 56, textAlign: 'center' },
   outline: { borderWidth: stroke.outline, borderRadius: radius.md, pointerEvents: 'none' },
 })
