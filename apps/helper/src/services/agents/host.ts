@@ -43,7 +43,7 @@ export function endVanishedSessions(services: Services): void {
   ])
   for (const sessionId of sessionIds) {
     if (services.sessions.find(sessionId)) continue
-    endSession(sessionId, services, 'The session ended while the helper was not running.')
+    endSession(sessionId, services, 'The helper restarted, and no longer finds this session.')
   }
 }
 

@@ -1,6 +1,6 @@
 import { MAX_MESSAGE_LENGTH } from '@farnod/shared/schema'
 import { Button, Field, Sheet } from '../ui'
-import type { AnswerForm } from './use-answer-form'
+import { MAX_FIELD_LENGTH, type AnswerForm } from './use-answer-form'
 
 type Props = {
   title: string
@@ -21,6 +21,7 @@ export function NoteSheet({ title, form, disabled, onSend, onClose }: Props) {
         label="Note"
         placeholder="What should it do instead?"
         error={tooLong ? 'This note is too long to send. Shorten it.' : null}
+        maxLength={MAX_FIELD_LENGTH}
         value={form.note}
         onChangeText={form.setNote}
       />

@@ -4,7 +4,7 @@ import { radius, size, space, stroke } from '@farnod/shared/theme'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useTheme } from '../../theme/use-theme'
 import { Field, Icon, Text } from '../ui'
-import type { AnswerForm } from './use-answer-form'
+import { MAX_FIELD_LENGTH, type AnswerForm } from './use-answer-form'
 
 const CONTROLS = {
   one: { role: 'radio', on: 'radiobox-marked', off: 'radiobox-blank' },
@@ -59,6 +59,7 @@ export function QuestionField({ question, form, disabled }: Props) {
           placeholder={ownAnswer}
           secureTextEntry={question.freeText === 'secret'}
           readOnly={disabled}
+          maxLength={MAX_FIELD_LENGTH}
           value={form.typedFor(question)}
           onChangeText={(text) => form.type(question, text)}
         />

@@ -1,6 +1,9 @@
-import { replyFault, type Question } from '@farnod/shared/schema'
+import { MAX_MESSAGE_LENGTH, replyFault, type Question } from '@farnod/shared/schema'
 import { useState } from 'react'
 import { keepAnswerTexts, useAnswerTexts, usePickStore } from '../../stores/answer-texts'
+
+/** A paste of megabytes would freeze a field. What this cuts is still too long to be sent. */
+export const MAX_FIELD_LENGTH = 1.2 * MAX_MESSAGE_LENGTH
 
 /** What the user has picked and typed on one card. A secret reply is never stored. */
 export function useAnswerForm(machineId: string, requestId: string, questions: Question[]) {
