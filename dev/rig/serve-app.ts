@@ -30,6 +30,8 @@ export async function serveApp(serving: Serving) {
     {
       host: LOOPBACK,
       static: false,
+      // On loopback, gzip would only cost each page load its time.
+      compress: false,
       hot: false,
       setupExitSignals: false,
       ...(demo
