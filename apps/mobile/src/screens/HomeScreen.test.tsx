@@ -147,3 +147,14 @@ test('a tick redraws only the ages that change', async () => {
   await pass(10_000)
   expect([...redrawn]).toEqual(['young'])
 })
+
+test('Home is up to date on the way back from a session', async () => {
+  const computer = new FakeComputer({ sessions: [aSession()] })
+  await launchWith(computer)
+  await press(/Claude Code/)
+  act(() => computer.emit('approval.opened', anApproval()))
+  await press('Back')
+
+  expect(row()).toHaveTextContent(/npm install zod/)
+  expect(screen.getByRole('tab', { name: 'Home, 1 waiting' })).toBeVisible()
+})
