@@ -32,6 +32,8 @@ const NOT_TAKEN = outOfReach('The agent has not confirmed the answer that it was
 
 /** Every request, from its prompt to its outcome. `answer` is the only way to an agent's prompt. */
 export class Approvals extends EventEmitter<{ opened: [Request]; changed: [Request] }> {
+  /** Apart from the journal, since every key in a terminal looks through them. */
+  private readonly openById = new Map<string, Request>()
   private readonly largeBodies = new Map<string, ApprovalBody>()
   private readonly acknowledgers = new Map<string, (state: ApprovalState) => void>()
   private readonly lastKeys = new Map<string, { phone: PhoneRef; at: number }>()
@@ -43,11 +45,12 @@ export class Approvals extends EventEmitter<{ opened: [Request]; changed: [Reque
     private readonly now: () => number,
   ) {
     super()
+    for (const request of journal.list().filter(isOpen)) this.openById.set(request.id, request)
     for (const { id } of this.openRequests()) this.apply(id, RESTARTED)
   }
 
   openRequests(sessionId?: string): Request[] {
-    const open = this.journal.list().filter(isOpen)
+    const open = [...this.openById.values()]
     return sessionId ? open.filter(({ asked }) => asked.sessionId === sessionId) : open
   }
 
@@ -99,8 +102,7 @@ export class Approvals extends EventEmitter<{ opened: [Request]; changed: [Reque
     const reach: Step = body.options.length > 0 ? { type: 'inReach' } : KEYBOARD_ONLY
     const same = this.journal.get(id)
     if (same) {
-      if (prompt.memo && prompt.memo !== same.memo)
-        this.journal.save({ ...same, memo: prompt.memo })
+      if (prompt.memo && prompt.memo !== same.memo) this.save({ ...same, memo: prompt.memo })
       return this.apply(id, reach)
     }
     const request: Request = {
@@ -111,7 +113,7 @@ export class Approvals extends EventEmitter<{ opened: [Request]; changed: [Reque
       asked: { sessionId, kind, tier, summary, openedAt, body: inline ? body : null },
       progress: advance(PENDING, reach),
     }
-    this.journal.save(request)
+    this.save(request)
     this.emit('opened', request)
   }
 
@@ -171,6 +173,12 @@ export class Approvals extends EventEmitter<{ opened: [Request]; changed: [Reque
     return id
   }
 
+  private save(request: Request): void {
+    this.journal.save(request)
+    if (isOpen(request)) this.openById.set(request.id, request)
+    else this.openById.delete(request.id)
+  }
+
   private findByKey(key: string): Request | undefined {
     return this.journal.list().findLast((request) => request.key === key)
   }
@@ -180,7 +188,7 @@ export class Approvals extends EventEmitter<{ opened: [Request]; changed: [Reque
     if (!before) return
     const request = { ...before, progress: advance(before.progress, step) }
     const { state } = request.progress
-    if (!isDeepStrictEqual(request.progress, before.progress)) this.journal.save(request)
+    if (!isDeepStrictEqual(request.progress, before.progress)) this.save(request)
     if (isDeepStrictEqual(state, before.progress.state)) return
     this.emit('changed', request)
     this.acknowledgers.get(id)?.(state)
