@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto'
 import { existsSync } from 'node:fs'
-import { readdir, readFile, symlink, utimes, writeFile } from 'node:fs/promises'
+import { mkdir, readdir, readFile, rm, stat, symlink, utimes, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { describe, expect, test } from 'vitest'
 import {
@@ -64,13 +64,16 @@ describe('safety', () => {
     const entries = await readdir(inRepo('.git'), { recursive: true, withFileTypes: true })
     const hash = createHash('sha256')
     for (const entry of entries.filter((each) => each.isFile())) {
-      hash.update(entry.name).update(await readFile(join(entry.parentPath, entry.name)))
+      const path = join(entry.parentPath, entry.name)
+      // Any reading of a split index marks its shared part as still in use.
+      const time = entry.name.startsWith('sharedindex') ? 0 : (await stat(path)).mtimeMs
+      hash.update(`${path} ${time}`).update(await readFile(path))
     }
     return hash.digest('hex')
   }
 
   test('reading changes nothing in the repository, and needs no lock', async () => {
-    await startWith({ a: 'a\n', touched: 't\n' })
+    await startWith({ a: 'a\n', touched: 't\n', empty: '' })
     await repo.git('config', 'core.splitIndex', 'true')
     await repo.git('update-index', '--split-index')
     await repo.write({ a: 'b\n', new: 'n\n', '.git/index.lock': '' })
@@ -110,6 +113,41 @@ describe('safety', () => {
     await repo.git('config', 'filter.x=y.clean', program)
     await expect(getDiff()).rejects.toThrow("can't be switched off")
     expect(existsSync(proof)).toBe(false)
+  })
+
+  test('nothing outside the repository is read, through its config or through a link', async () => {
+    const outside = await computer.makeRepo('outside', { 'private.txt': 'p\n', image: 'i' })
+    await startWith({ 'assets/image': '\0' })
+    await rm(inRepo('assets'), { recursive: true })
+    await symlink(outside.path, inRepo('assets'))
+    await repo.git('config', 'core.worktree', outside.path)
+    expect((await getDiff()).files).toMatchObject([
+      { path: 'assets', note: 'It is a symbolic link.' },
+      { path: 'assets/image', note: 'Git treats this file as binary.' },
+    ])
+  })
+
+  test("a name that git refuses is listed, and doesn't hide the other changes", async () => {
+    await startWith({ a: 'a\n' })
+    await repo.write({ 'git~1/x': 'x\n', empty: '', new: 'n\n' })
+    await repo.git('config', 'diff.orderFile', 'missing')
+    await repo.git('config', 'core.ignoreStat', 'true')
+    expect((await getDiff()).files).toMatchObject([
+      { path: 'empty', note: 'An empty file.' },
+      { path: 'new', added: 1 },
+      { path: 'git~1/x', note: expect.stringMatching(/won't take/) },
+    ])
+  })
+
+  test('no scratch copy outlasts a diff, or the start after a helper that was killed', async () => {
+    const scratch = join(computer.env.FARNOD_HOME, 'diff-scratch')
+    await computer.helper.kill()
+    await mkdir(join(scratch, 'diff-left'), { recursive: true })
+    await computer.helper.start()
+    await phone.reconnect()
+    await phone.waitForSession()
+    await getDiff()
+    expect(await readdir(scratch)).toEqual([])
   })
 
   test('a phone gets only the paths of its own newest diff', async () => {

@@ -1,14 +1,20 @@
+import { rm } from 'node:fs/promises'
+import { join } from 'node:path'
 import { Refusal } from '@farnod/shared/schema'
+import { logFault } from '../log'
 import { DiffShelf } from '../services/diff/diff-shelf'
 import { takeDiff } from '../services/diff/take-diff'
-import type { Sessions } from '../services/sessions/sessions'
+import type { Services } from '../services/services'
 import { perCaller } from './per-caller'
 import type { RouteFamily } from './route'
 
-type Needs = { sessions: Pick<Sessions, 'require'>; now: () => number }
-
-export function diffRoutes({ sessions, now }: Needs): RouteFamily<'diff'> {
+export function diffRoutes({ sessions, settings, now }: Services): RouteFamily<'diff'> {
   const shelfOf = perCaller(({ closed }) => new DiffShelf(closed))
+  const scratchFolder = join(settings.stateFolder, 'diff-scratch')
+  // A helper that was killed in the middle of a diff has left its copy of the index there.
+  const swept = rm(scratchFolder, { recursive: true, force: true }).catch((error) =>
+    logFault('clearing the scratch folder', error),
+  )
 
   return {
     'diff.get': async ({ sessionId, scope = 'session' }, caller) => {
@@ -19,8 +25,9 @@ export function diffRoutes({ sessions, now }: Needs): RouteFamily<'diff'> {
           "This session's folder is not in a git repository, so there is nothing to compare it with.",
         )
       }
-      const { startedAt } = facts
-      const snapshot = await takeDiff({ sessionId, worktree, scope, startedAt, at: now() })
+      await swept
+      const query = { worktree, scope, startedAt: facts.startedAt, scratchFolder }
+      const snapshot = await takeDiff({ ...query, sessionId, at: now() })
       shelfOf(caller).put(snapshot)
       return snapshot.diff
     },

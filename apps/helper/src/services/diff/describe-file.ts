@@ -27,7 +27,8 @@ async function describeContent(worktree: string, file: PatchFile): Promise<strin
   const { section, status } = file
   if (!section) return `Left out, as the whole diff is over ${formatSize(MAX_OUTPUT_BYTES)}.`
   if (section.binary) {
-    const stats = await lstat(join(worktree, file.path)).catch(() => null)
+    // A deleted file's path may now lead through a link, out of the repository.
+    const stats = status !== 'D' && (await lstat(join(worktree, file.path)).catch(() => null))
     if (!stats) return 'Git treats this file as binary.'
     return stats.size > MAX_FILE_BYTES
       ? `Too large to compare, at ${formatSize(stats.size)}.`

@@ -26,7 +26,6 @@ const SAFE_ENVIRONMENT: NodeJS.ProcessEnv = {
   // The shell that started the helper may have aimed git at some other repository.
   GIT_DIR: undefined,
   GIT_COMMON_DIR: undefined,
-  GIT_WORK_TREE: undefined,
   GIT_INDEX_FILE: undefined,
   GIT_OBJECT_DIRECTORY: undefined,
   GIT_DIFF_OPTS: undefined,
@@ -42,6 +41,8 @@ export function gitIn(worktree: string, settings: string[] = []): Git {
           ...process.env,
           ...SAFE_ENVIRONMENT,
           GIT_CEILING_DIRECTORIES: dirname(worktree),
+          // The repository's config could name any other folder as its worktree.
+          GIT_WORK_TREE: worktree,
           ...env,
         },
         timeout: TIMEOUT_MS,

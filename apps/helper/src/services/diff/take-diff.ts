@@ -1,18 +1,14 @@
 import { randomUUID } from 'node:crypto'
-import { type Diff, type DiffScope, type PagedFile, Refusal } from '@farnod/shared/schema'
+import { type Diff, type PagedFile, Refusal } from '@farnod/shared/schema'
 import { countOf } from '@farnod/shared/text'
 import { describeFile } from './describe-file'
 import { HunkPages } from './hunk-pages'
-import { readWorktree, type WorktreeReading } from './read-worktree'
+import { readWorktree, type WorktreeQuery, type WorktreeReading } from './read-worktree'
 import { type PatchFile, splitPatch } from './split-patch'
 
 const MAX_LISTED_FILES = 5000
 
-type DiffRequest = Pick<Diff, 'sessionId' | 'at'> & {
-  worktree: string
-  scope: DiffScope
-  startedAt: number
-}
+type DiffRequest = Pick<Diff, 'sessionId' | 'at'> & WorktreeQuery
 
 /** Pages are served from this reading alone, so no path that a phone names ever reaches git. */
 export type DiffSnapshot = { diff: Diff; pagesByPath: Map<string, HunkPages> }
@@ -23,14 +19,17 @@ function listUnseen(reading: WorktreeReading, changed: PatchFile[]): PagedFile[]
   const list = (paths: string[], change: PagedFile['change'], note: string) =>
     paths.map((path) => ({ path, change, note, added: 0, removed: 0, hunks: [], next: null }))
   const onlyStaged = reading.stagedPaths.filter((path) => !shown.has(path))
+  const known = new Set([...shown, ...onlyStaged])
+  const unread = reading.untrackedPaths.filter((path) => !known.has(path))
   return [
+    ...list(unread, 'added', "Git won't take this file's name, or the file has just gone."),
     ...list(onlyStaged, 'modified', "Git's index holds a change that the file no longer has."),
     ...list(reading.nestedRepositories, 'added', 'A git repository of its own, not shown here.'),
   ]
 }
 
-async function read({ worktree, scope, startedAt, ...facts }: DiffRequest): Promise<DiffSnapshot> {
-  const reading = await readWorktree(worktree, scope, startedAt)
+async function read({ sessionId, at, ...query }: DiffRequest): Promise<DiffSnapshot> {
+  const reading = await readWorktree(query)
   const changed = await splitPatch(reading.patch)
   const pagesByPath = new Map<string, HunkPages>()
   const files: PagedFile[] = []
@@ -38,11 +37,12 @@ async function read({ worktree, scope, startedAt, ...facts }: DiffRequest): Prom
     const pages = file.section?.body.length ? new HunkPages(file.section.body) : null
     if (pages) pagesByPath.set(file.path, pages)
     const firstPage = files.length === 0 ? pages?.read(0) : null
-    files.push({ ...(await describeFile(worktree, file)), next: pages && 0, ...firstPage })
+    files.push({ ...(await describeFile(query.worktree, file)), next: pages && 0, ...firstPage })
   }
   const leftOut = changed.length - files.length + reading.untrackedLeftOut
   const diff = {
-    ...facts,
+    sessionId,
+    at,
     id: randomUUID(),
     base: reading.base,
     headMoved: reading.headMoved,

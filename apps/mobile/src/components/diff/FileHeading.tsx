@@ -18,15 +18,19 @@ export function FileHeading({ file: { path, change, added, removed }, fold }: Pr
   return (
     <View style={styles.heading}>
       {fold && <Icon name={fold === 'open' ? 'chevron-down' : 'chevron-right'} />}
-      <Text variant={fold === 'closed' ? 'code' : 'codeStrong'} style={styles.path}>
-        {revealPath(path)}
-      </Text>
-      {badge && <Badge label={badge} />}
-      {counts ? (
-        <Text variant="small" tone="soft">
-          {counts}
+      <View style={styles.words}>
+        <Text variant={fold === 'closed' ? 'code' : 'codeStrong'} style={styles.path}>
+          {revealPath(path)}
         </Text>
-      ) : null}
+        <View style={styles.facts}>
+          {badge && <Badge label={badge} />}
+          {counts ? (
+            <Text variant="small" tone="soft">
+              {counts}
+            </Text>
+          ) : null}
+        </View>
+      </View>
     </View>
   )
 }
@@ -40,5 +44,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
-  path: { flex: 1, minWidth: 0, textAlign: 'left', writingDirection: 'ltr' },
+  // The facts move below a long path, rather than squeeze it.
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    rowGap: 2,
+  },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  path: { maxWidth: '100%', textAlign: 'left', writingDirection: 'ltr' },
 })
