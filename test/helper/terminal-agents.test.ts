@@ -47,7 +47,7 @@ test.each(['openClaude', 'openCodex'] as const)(
   },
 )
 
-test("an ended session's terminal is no way round the check of the next agent in its pane", async () => {
+test("an ended session's terminal is no way round the check of another agent", async () => {
   const { pane, sessionId } = await openShellSession(computer, phone)
   const terminal = await watchTerminal(phone, sessionId)
   await terminal.takeOver()
@@ -57,5 +57,11 @@ test("an ended session's terminal is no way round the check of the next agent in
   expect(request.sessionId).not.toBe(sessionId)
   await expect(terminal.send({ text: '1' })).rejects.toMatchObject(CHECK_NEEDED)
   terminal.stop()
-  await pane.close()
+
+  // From this shell, `tmux attach` would show that request's dialog.
+  const beside = await openShellSession(computer, phone, 'second-shell')
+  const second = await watchTerminal(phone, beside.sessionId)
+  await expect(second.takeOver()).rejects.toMatchObject(CHECK_NEEDED)
+  await second.takeOver([request.id])
+  second.stop()
 })

@@ -165,6 +165,14 @@ describe('control', () => {
     await expect(terminal.send({ key: "Up' ; x" })).rejects.toMatchObject({ code: 'bad_request' })
   })
 
+  test('holds an Enter back until a slow program has read the text before it', async () => {
+    await pane.enter(`stty raw -echo; echo SLEEP''ING; sleep 0.5; dd count=1 of=got; cat`)
+    await terminal.waitFor(/SLEEPING/)
+    await terminal.takeOver()
+    await terminal.enter('a line')
+    await expect.poll(() => repo.read('got')).toBe('a line')
+  })
+
   test('pastes many lines once, whole and bracketed', async () => {
     const received = await recordInput(String.raw`\e[?2004h`)
     const lines = Array.from({ length: 4000 }, (_, index) => `~行 "${index}" $x;`)
@@ -172,6 +180,24 @@ describe('control', () => {
     await terminal.send({ text: '!' })
     await expect.poll(received).toBe(`\x1b[200~${lines.join('\r')}[201~\x1b[201~!`)
     expect(await computer.tmux('list-buffers')).toBe('')
+  })
+
+  test('refuses keys that tmux would copy to other panes, or drop', async () => {
+    const split = ['split-window', '-d', '-P', '-F', '#{pane_id}', '-t', pane.id, 'cat']
+    const other = (await computer.tmux(...split)).trim()
+    await terminal.takeOver()
+    await computer.tmux('set-option', '-w', '-t', pane.id, 'synchronize-panes', 'on')
+    await expect(terminal.send({ text: 'shared' })).rejects.toThrow('synchronize-panes')
+    await computer.tmux('set-option', '-w', '-t', pane.id, 'synchronize-panes', 'off')
+    await computer.tmux('select-pane', '-d', '-t', pane.id)
+    await expect(terminal.send({ key: 'Enter' })).rejects.toThrow('switched off')
+    await computer.tmux('select-pane', '-e', '-t', pane.id)
+
+    // To a person's client, the prefix and "o" would select the other pane.
+    for (const input of [{ key: 'C-b' }, { text: 'own' }]) await terminal.send(input)
+    await terminal.waitFor(/^ready \$ own/)
+    expect((await computer.tmux('capture-pane', '-p', '-t', other)).trim()).toBe('')
+    await computer.tmux('kill-pane', '-t', other)
   })
 
   test("leaves the desk's size and window alone, whatever hooks it has", async () => {
@@ -196,7 +222,7 @@ describe('control', () => {
     await pane.enter('exit')
     await expect.poll(() => ask('#{pane_dead}')).toBe('1')
     await terminal.takeOver()
-    await terminal.enter('one\ntwo')
+    await expect(terminal.send({ text: 'one\ntwo' })).rejects.toThrow('has exited')
     expect(await computer.tmux('list-buffers')).toBe('')
 
     await pane.close()

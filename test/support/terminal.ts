@@ -7,13 +7,13 @@ export const rowText = (row: TerminalRow) =>
   row.map((run) => (typeof run === 'string' ? run : run.text)).join('')
 
 /** A session whose agent has exited, which leaves its pane to the shell. */
-export async function openShellSession(computer: Computer, phone: Phone) {
-  const repo = await computer.makeRepo('shell')
+export async function openShellSession(computer: Computer, phone: Phone, folder = 'shell') {
+  const repo = await computer.makeRepo(folder)
   const pane = await computer.openClaude(repo, { columns: 80, rows: 24 })
   const { id } = await phone.waitForSession({ tmuxTarget: pane.id })
   await pane.prompt('/exit')
   await phone.waitForSession({ id, state: 'ended' })
-  await pane.waitFor(/shell \$\s*$/)
+  await pane.waitFor(new RegExp(`${folder} \\$\\s*$`))
   return { pane, repo, sessionId: id }
 }
 

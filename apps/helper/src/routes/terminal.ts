@@ -1,7 +1,7 @@
-import { Refusal } from '@farnod/shared/schema'
+import { keysCanReach, Refusal } from '@farnod/shared/schema'
 import type { Approvals } from '../services/approvals/approvals'
 import type { Sessions } from '../services/sessions/sessions'
-import type { Terminal } from '../services/terminal/terminal'
+import { readOnly, type Terminal } from '../services/terminal/terminal'
 import { TerminalSeat } from '../services/terminal/terminal-seat'
 import { perCaller } from './per-caller'
 import type { RouteFamily } from './route'
@@ -11,10 +11,14 @@ type Needs = { sessions: Sessions; approvals: Pick<Approvals, 'openIn' | 'notePh
 export function terminalRoutes({ sessions, approvals }: Needs): RouteFamily<'terminal'> {
   const seatOf = perCaller(({ emit, closed }) => new TerminalSeat(emit, closed))
 
-  /** Keys reach every session of a pane, such as one that began there after this one ended. */
-  function sessionsInReach({ pane }: Terminal, checked: string[]): string[] {
-    const ids = sessions.list().flatMap(({ id, tmuxTarget }) => (tmuxTarget === pane.id ? id : []))
-    const requests = ids.flatMap((id) => approvals.openIn(id))
+  /** Refuses unless the check covers all that a key could approve. Gives the pane's own sessions. */
+  function admit(sessionId: string, { pane }: Terminal, checked: string[]): string[] {
+    const all = sessions.list()
+    const attached = all.find(({ id }) => id === sessionId)
+    const ids = all.flatMap(({ id, tmuxTarget }) => (tmuxTarget === pane.id ? id : []))
+    const requests = all
+      .filter((other) => ids.includes(other.id) || keysCanReach(attached, other))
+      .flatMap(({ id }) => approvals.openIn(id))
     if (requests.some(({ id, tier }) => tier === 'destructive' && !checked.includes(id))) {
       throw new Refusal(
         'check_needed',
@@ -45,7 +49,7 @@ export function terminalRoutes({ sessions, approvals }: Needs): RouteFamily<'ter
 
     'terminal.control': ({ sessionId, checked }, caller) => {
       const terminal = seatOf(caller).require(sessionId)
-      for (const id of sessionsInReach(terminal, checked)) {
+      for (const id of admit(sessionId, terminal, checked)) {
         sessions.require(id).agent.yieldToKeyboard(id)
       }
       terminal.takeControl()
@@ -57,11 +61,9 @@ export function terminalRoutes({ sessions, approvals }: Needs): RouteFamily<'ter
     },
     'terminal.keys': async ({ sessionId, checked, input }, caller) => {
       const terminal = seatOf(caller).find(sessionId)
-      if (!terminal?.hasControl) {
-        throw new Refusal('read_only', 'The terminal is read-only. Take over to type.')
-      }
+      if (!terminal?.hasControl) throw readOnly()
       await terminal.send(input, () => {
-        for (const id of sessionsInReach(terminal, checked)) {
+        for (const id of admit(sessionId, terminal, checked)) {
           approvals.notePhoneKeys(id, caller.phone)
         }
       })

@@ -1,9 +1,22 @@
 import { randomUUID } from 'node:crypto'
-import type { TerminalInput } from '@farnod/shared/schema'
+import { Refusal, type TerminalInput } from '@farnod/shared/schema'
 import type { ControlClient } from '../tmux/control-client'
 
 const MAX_TYPED_BYTES = 1000
 const PASTE_PIECE_BYTES = 4000
+
+/** By tmux's flags. It reports success with each, and a paste into a dead pane crashes 3.3. */
+const OBSTACLES: Record<string, string> = {
+  pane_dead: "This pane's program has exited, so nothing reads keys.",
+  pane_input_off: 'Input to this pane is switched off in tmux, so nothing was sent.',
+  pane_synchronized:
+    "Nothing was sent: tmux's synchronize-panes is on, so keys would reach panes that you can't see.",
+}
+/** Gives the first of those flags that is set. */
+const OBSTACLE = Object.keys(OBSTACLES).reduceRight(
+  (rest, flag) => `#{?${flag},${flag},${rest}}`,
+  '',
+)
 
 /** An escape character could end a paste early, and have the rest of it run. */
 function toPlainText(text: string): string {
@@ -24,20 +37,30 @@ export async function sendInput(
   paneId: string,
   input: TerminalInput,
 ): Promise<void> {
-  // Copy mode would swallow keys, and strip a paste of its brackets.
-  const leaveCopyMode = `copy-mode -q -t ${paneId}`
-  const sendKeys = (keys: string) => tmux.run([leaveCopyMode, `send-keys -t ${paneId} ${keys}`])
-  if ('key' in input) return void (await sendKeys(`'${input.key}'`))
+  async function deliver(command: string, prepare: string[] = [], undo = 'display-message -p') {
+    const commands = [
+      `display-message -p -t ${paneId} '${OBSTACLE}'`,
+      // Copy mode would swallow keys, and strip a paste of its brackets.
+      `copy-mode -q -t ${paneId}`,
+      ...prepare,
+      `if-shell -F -t ${paneId} '${OBSTACLE}' '${undo}' ${JSON.stringify(command)}`,
+    ]
+    const [[obstacle = ''] = []] = await tmux.run(commands, commands.length + 1)
+    const reason = OBSTACLES[obstacle]
+    if (reason) throw new Refusal('unavailable', reason)
+  }
 
+  if ('key' in input) return deliver(`send-keys -t ${paneId} '${input.key}'`)
   const text = toPlainText(input.text)
   const bytes = Buffer.from(text)
   if (bytes.length > MAX_TYPED_BYTES || /[\n\t]/.test(text)) {
     const name = `farnod-${randomUUID()}`
-    // Pasting into a pane whose program has exited crashes tmux 3.3.
-    const pasteUnlessDead = `if-shell -F -t ${paneId} '#{pane_dead}' 'delete-buffer -b ${name}' 'paste-buffer -p -d -b ${name} -t ${paneId}'`
-    const commands = [leaveCopyMode, ...fillBuffer(name, bytes), pasteUnlessDead]
-    await tmux.run(commands, commands.length + 1)
+    await deliver(
+      `paste-buffer -p -d -b ${name} -t ${paneId}`,
+      fillBuffer(name, bytes),
+      `delete-buffer -b ${name}`,
+    )
   } else if (text) {
-    await sendKeys(`-H${bytes.toString('hex').replace(/../g, ' $&')}`)
+    await deliver(`send-keys -t ${paneId} -H${bytes.toString('hex').replace(/../g, ' $&')}`)
   }
 }

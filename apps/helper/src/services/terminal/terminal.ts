@@ -4,6 +4,7 @@ import { Refusal, type TerminalFrame, type TerminalInput } from '@farnod/shared/
 import { logFault } from '../../log'
 import { ControlClient } from '../tmux/control-client'
 import type { Pane } from '../tmux/pane'
+import { Burst } from './burst'
 import { CellWidths } from './cell-widths'
 import { FramePump } from './frame-pump'
 import { Screen } from './screen'
@@ -13,11 +14,11 @@ import { sendInput } from './send-input'
 /** A screen can change with no output, as when tmux itself clears it. */
 const REREAD_MS = 1000
 
-/** Codex takes text that comes at once for a paste, and an Enter this soon for a part of it. */
-const BURST_MS = 200
-
 /** The user waits for a key's echo and not for its receipt, so the echo gets to go first. */
 const ECHO_LEAD_MS = 4
+
+export const readOnly = () =>
+  new Refusal('read_only', 'The terminal is read-only. Take over to type.')
 
 type Viewer = { onFrame(frame: TerminalFrame): void; onEnd(): void }
 
@@ -28,9 +29,9 @@ export class Terminal {
   private readonly pump: FramePump
   private readonly timers: NodeJS.Timeout[]
   private readonly mutedPanes = new Set<string>()
+  private readonly burst = new Burst()
   private controlUntil = 0
   private turn = Promise.resolve()
-  private burstAt = -Infinity
   private isClosed = false
 
   constructor(
@@ -46,7 +47,10 @@ export class Terminal {
     const widths = new CellWidths(this.tmux)
     this.scrollback = new Scrollback(this.tmux, pane.id, widths)
     this.pump = new FramePump(new Screen(this.tmux, pane.id, widths), {
-      send: viewer.onFrame,
+      send: (frame) => {
+        this.burst.noteCursor(frame.cursor)
+        viewer.onFrame(frame)
+      },
       setReports: (state) => this.setReports(pane.id, state),
       onFailure: (error) => {
         if (!(error instanceof Refusal)) logFault('reading a pane', error)
@@ -80,11 +84,11 @@ export class Terminal {
 
   /** Inputs keep their order. `admit` runs at the last moment, and stops the input by throwing. */
   async send(input: TerminalInput, admit: () => void): Promise<void> {
-    if ('key' in input && input.key === 'Enter')
-      this.turn = this.turn.then(() => this.outlastBurst())
+    if ('key' in input && input.key === 'Enter') this.turn = this.turn.then(() => this.burst.over)
     await this.turn
+    if (!this.hasControl) throw readOnly()
     admit()
-    if ('text' in input && input.text.length > 1) this.burstAt = performance.now()
+    if ('text' in input && input.text.length > 1) this.burst.begin()
     const sending = sendInput(this.tmux, this.pane.id, input)
     this.pump.noteKeys()
     await sending
@@ -96,11 +100,6 @@ export class Terminal {
     this.timers.forEach(clearInterval)
     this.pump.cancelWait()
     this.tmux.close()
-  }
-
-  private async outlastBurst(): Promise<void> {
-    const wait = this.burstAt + BURST_MS - performance.now()
-    if (wait > 0) await delay(wait)
   }
 
   private end(): void {

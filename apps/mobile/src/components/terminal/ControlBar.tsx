@@ -27,7 +27,7 @@ export function ControlBar({ machineId, terminal, frozenAt, onTakeOver }: Props)
   return (
     <View style={styles.bar}>
       <View style={styles.status}>
-        <View aria-live="polite">
+        <View aria-live="polite" style={styles.badge}>
           {hasControl ? <Badge label="You have control" fill="red" /> : <Badge label="Read-only" />}
         </View>
         <Text variant="small" tone="soft">
@@ -52,6 +52,7 @@ export function ControlBar({ machineId, terminal, frozenAt, onTakeOver }: Props)
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  badge: { maxWidth: '100%' },
   status: {
     flex: 1,
     flexDirection: 'row',

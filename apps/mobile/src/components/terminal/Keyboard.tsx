@@ -1,10 +1,10 @@
 import { MAX_TERMINAL_TEXT_LENGTH, type TerminalInput } from '@farnod/shared/schema'
 import { fonts, size, space } from '@farnod/shared/theme'
-import { useRef, useState } from 'react'
+import { useLayoutEffect, useRef, useState } from 'react'
 import { StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native'
 import type { SessionIds } from '../../services/session-key'
 import { editTerminalText, useTerminalText } from '../../stores/terminal-texts'
-import { Field, Footer } from '../ui'
+import { Button, Field, Footer } from '../ui'
 import { KEY_MARGIN, KeyCap } from './KeyCap'
 import { typedCtrlKey, undoSmartPunctuation, withCtrl } from './typing'
 
@@ -16,22 +16,28 @@ const ARROWS = [
 ] as const
 const BAR_KEYS = 7
 const SHORT_LINE_LENGTH = 17
+/** Android can report a Backspace just after the change that emptied the field. */
+const ECHO_MS = 60
 
 type Props = SessionIds & {
   disabled: boolean
   onSend: (input: TerminalInput) => Promise<boolean>
+  /** Given where there is no room for the bar above the pane. */
+  onRelease?: () => void
 }
 
 /**
  * Text waits in the field until a key sends it. A phone doesn't say when its keyboard is still
  * composing, so sending each change would type half-made words into the pane.
  */
-export function Keyboard({ disabled, onSend, ...ids }: Props) {
+export function Keyboard({ disabled, onSend, onRelease, ...ids }: Props) {
   const text = useTerminalText(ids)
   const field = useRef<TextInput>(null)
   const [isCtrlHeld, setCtrlHeld] = useState(false)
   const isTooLong = text.length > MAX_TERMINAL_TEXT_LENGTH
   const isOff = disabled || isTooLong
+  const changedAt = useRef(0)
+  useLayoutEffect(() => () => void (changedAt.current = Date.now()), [text])
 
   function send(key: string | null, typed = text) {
     if (isOff) return
@@ -53,7 +59,8 @@ export function Keyboard({ disabled, onSend, ...ids }: Props) {
 
   function pressKey(event: TextInputKeyPressEvent) {
     const { nativeEvent } = event
-    if (nativeEvent.key === 'Backspace' && text === '') send('BSpace')
+    const isEcho = !('isComposing' in nativeEvent) && Date.now() - changedAt.current < ECHO_MS
+    if (nativeEvent.key === 'Backspace' && text === '' && !isEcho) send('BSpace')
     // Browsers ignore `submitBehavior`, and they alone report `isComposing`.
     if (nativeEvent.key === 'Enter' && 'isComposing' in nativeEvent && !nativeEvent.isComposing) {
       event.preventDefault()
@@ -69,12 +76,21 @@ export function Keyboard({ disabled, onSend, ...ids }: Props) {
   return (
     <Footer style={styles.footer}>
       <View style={styles.line}>
+        {onRelease && (
+          <Button
+            compact
+            variant="danger"
+            label="Release"
+            style={styles.release}
+            onPress={onRelease}
+          />
+        )}
         <View style={styles.fill}>
           <Field
             ref={field}
             label="Terminal input"
             labelHidden
-            placeholder={isCtrlHeld ? 'Now a letter' : 'Terminal input'}
+            placeholder={isCtrlHeld ? 'Now a letter' : onRelease ? 'Input' : 'Terminal input'}
             error={
               isTooLong ? `Send at most ${MAX_TERMINAL_TEXT_LENGTH} characters at a time.` : null
             }
@@ -141,6 +157,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   line: { flexDirection: 'row', gap: KEY_MARGIN, marginRight: -KEY_MARGIN },
   field: { minHeight: size.touch, maxHeight: 2 * size.touch, fontFamily: fonts.code, fontSize: 14 },
+  release: { marginRight: KEY_MARGIN, paddingHorizontal: space.sm, alignSelf: 'flex-start' },
   senders: { flexDirection: 'row', width: 104 },
   barPlace: { alignItems: 'center', marginHorizontal: -KEY_MARGIN },
   // On a narrow phone the keys reach into the margins rather than shrink.

@@ -17,10 +17,12 @@ type Props = Metrics & {
   screen: TerminalScreen
   viewport: Size
   isTyping: boolean
+  /** The room to leave below the last row. */
+  clearance: number
   onTap: () => void
 }
 
-export function LiveScreen({ screen, cell, scale, viewport, isTyping, onTap }: Props) {
+export function LiveScreen({ screen, cell, scale, viewport, isTyping, clearance, onTap }: Props) {
   const { cursor, rows, width, height } = screen
   const left = Math.min(cursor.x, width - 1) * cell.width
   const top = cursor.y * cell.height
@@ -36,7 +38,8 @@ export function LiveScreen({ screen, cell, scale, viewport, isTyping, onTap }: P
     axis: 'y',
     position:
       PANE_PADDING + (cursor.visible ? cursor.y : lastFilledRow(screen)) * cell.height * scale,
-    margin: TOOLS_CLEARANCE + cell.height,
+    // Both agents draw up to three rows below their cursor.
+    margin: clearance + 4 * cell.height * scale,
     viewport: viewport.height,
     insist: isTyping,
   })
@@ -50,7 +53,12 @@ export function LiveScreen({ screen, cell, scale, viewport, isTyping, onTap }: P
         indicatorStyle="white"
         keyboardShouldPersistTaps="always"
       >
-        <Pressable accessible={false} tabIndex={-1} style={styles.screen} onPress={onTap}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={[styles.screen, { paddingBottom: clearance }]}
+          onPress={onTap}
+        >
           <Grid cell={cell} scale={scale} columns={width} rows={height}>
             {rows.map((row, y) => (
               <PaneRow key={y} row={row} cell={cell} />
@@ -69,7 +77,7 @@ export function LiveScreen({ screen, cell, scale, viewport, isTyping, onTap }: P
 }
 
 const styles = StyleSheet.create({
-  screen: { padding: PANE_PADDING, paddingBottom: TOOLS_CLEARANCE },
+  screen: { padding: PANE_PADDING },
   cursor: { position: 'absolute', borderWidth: 1, borderColor: PANE.text },
   solid: { backgroundColor: `${PANE.text}99` },
 })

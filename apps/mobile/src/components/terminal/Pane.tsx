@@ -6,7 +6,7 @@ import type { TerminalHandle } from '../../stores/terminal'
 import { useTheme } from '../../theme/use-theme'
 import { IconButton } from '../ui'
 import { PANE_PADDING } from './Grid'
-import { LiveScreen } from './LiveScreen'
+import { LiveScreen, TOOLS_CLEARANCE } from './LiveScreen'
 import { PANE } from './paint'
 import { paneType, type Size } from './PaneRow'
 import { ScrollbackView } from './ScrollbackView'
@@ -15,9 +15,9 @@ import type { Scrollback } from './use-scrollback'
 /** Platforms round a glyph's width in their own ways, and the user may have enlarged all text. */
 const RULER = '0'.repeat(100)
 
-type Props = { terminal: TerminalHandle; scrollback: Scrollback }
+type Props = { terminal: TerminalHandle; scrollback: Scrollback; hasTools: boolean }
 
-export function Pane({ terminal, scrollback }: Props) {
+export function Pane({ terminal, scrollback, hasTools }: Props) {
   const { colors } = useTheme()
   const { screen, hasControl, feed } = useStore(terminal.store)
   const [cell, setCell] = useState<Size | null>(null)
@@ -52,7 +52,13 @@ export function Pane({ terminal, scrollback }: Props) {
         onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
       >
         {drawn && !past && (
-          <LiveScreen {...drawn} scale={scale} isTyping={hasControl} onTap={toggleFit} />
+          <LiveScreen
+            {...drawn}
+            scale={scale}
+            isTyping={hasControl}
+            clearance={hasTools ? TOOLS_CLEARANCE : PANE_PADDING}
+            onTap={toggleFit}
+          />
         )}
         {drawn && past && (
           <ScrollbackView
@@ -64,7 +70,7 @@ export function Pane({ terminal, scrollback }: Props) {
           />
         )}
       </View>
-      <View style={styles.tools}>
+      <View style={[styles.tools, !hasTools && !past && styles.hidden]}>
         <View style={tool}>
           <IconButton
             icon={past ? 'arrow-collapse-down' : 'history'}
@@ -104,5 +110,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: space.sm,
   },
+  hidden: { display: 'none' },
   tool: { borderWidth: stroke.hairline, borderRadius: radius.md },
 })

@@ -67,6 +67,9 @@ test('single keys go without Enter, after whatever was typed before them', async
   await press('Type without Enter')
   await type('gi')
   await press('Tab')
+  // The first is Android's echo of the emptied field.
+  await fire('keyPress', { key: 'Backspace' })
+  await pass(100)
   await fire('keyPress', { key: 'Backspace' })
   await press('Ctrl')
   await type('C')

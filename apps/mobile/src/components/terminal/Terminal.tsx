@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
+import { useCramped } from '../../hooks/use-cramped'
 import { useLinkBlock } from '../../hooks/use-link'
 import { useHub } from '../../hooks/use-runtime'
 import { useSession } from '../../hooks/use-session'
@@ -19,16 +20,14 @@ import { Pane } from './Pane'
 import { useDestructiveRequests } from './use-destructive-requests'
 import { useScrollback } from './use-scrollback'
 
-type Props = SessionIds & { tmuxTarget: string | null }
-
-function AttachedTerminal({ machineId, sessionId, tmuxTarget }: Props) {
+function AttachedTerminal({ machineId, sessionId }: SessionIds) {
   const hub = useHub()
   const { bottom } = useSafeAreaInsets()
   const [terminal] = useState(() => createTerminal(hub, machineId, sessionId))
   const scrollback = useScrollback(terminal)
   const block = useLinkBlock(machineId)
   const checkUser = useUserCheck(machineId)
-  const destructive = useDestructiveRequests(machineId, tmuxTarget)
+  const destructive = useDestructiveRequests(machineId, sessionId)
   const { feed, problem, hasControl, hasScreen, needsCheck } = useStore(
     terminal.store,
     useShallow(({ feed, problem, hasControl, screen, checked }) => ({
@@ -39,6 +38,7 @@ function AttachedTerminal({ machineId, sessionId, tmuxTarget }: Props) {
       needsCheck: hasControl && destructive.some((id) => !checked.includes(id)),
     })),
   )
+  const isCramped = useCramped() && hasControl
   useFocusEffect(terminal.watch)
 
   function takeOver() {
@@ -66,13 +66,22 @@ function AttachedTerminal({ machineId, sessionId, tmuxTarget }: Props) {
 
   return (
     <>
-      <View style={[column, styles.body, !hasControl && { marginBottom: bottom }]}>
-        <ControlBar
-          machineId={machineId}
-          terminal={terminal}
-          frozenAt={scrollback.past?.takenAt}
-          onTakeOver={takeOver}
-        />
+      <View
+        style={[
+          column,
+          styles.body,
+          isCramped && styles.cramped,
+          !hasControl && { marginBottom: bottom },
+        ]}
+      >
+        {!isCramped && (
+          <ControlBar
+            machineId={machineId}
+            terminal={terminal}
+            frozenAt={scrollback.past?.takenAt}
+            onTakeOver={takeOver}
+          />
+        )}
         {feed.status === 'ended' && <Banner role="status" icon="console" text={feed.message} />}
         {needsCheck ? (
           <Banner
@@ -87,7 +96,7 @@ function AttachedTerminal({ machineId, sessionId, tmuxTarget }: Props) {
         ) : (
           problem !== null && <Banner tone="error" text={problem} />
         )}
-        <Pane terminal={terminal} scrollback={scrollback} />
+        <Pane terminal={terminal} scrollback={scrollback} hasTools={!isCramped} />
       </View>
       {hasControl && (
         <Keyboard
@@ -95,6 +104,7 @@ function AttachedTerminal({ machineId, sessionId, tmuxTarget }: Props) {
           sessionId={sessionId}
           disabled={needsCheck || block !== null}
           onSend={send}
+          onRelease={isCramped ? terminal.release : undefined}
         />
       )}
     </>
@@ -108,7 +118,10 @@ export function Terminal(props: SessionIds) {
   if (!capabilities.terminal.on) {
     return <EmptyState icon="console" title="No terminal" message={capabilities.terminal.reason} />
   }
-  return <AttachedTerminal key={tmuxTarget} {...props} tmuxTarget={tmuxTarget} />
+  return <AttachedTerminal key={tmuxTarget} {...props} />
 }
 
-const styles = StyleSheet.create({ body: { flex: 1, gap: space.md, paddingVertical: space.md } })
+const styles = StyleSheet.create({
+  body: { flex: 1, gap: space.md, paddingVertical: space.md },
+  cramped: { paddingVertical: space.xs },
+})
