@@ -45,7 +45,10 @@ export function AnswerControls({ machineId, request, options, form }: Props) {
         {rows.map((row, index) =>
           stage.name === 'confirming' && index === confirmAt ? (
             // As tall as the row that it replaces, so that nothing moves.
-            <View key="confirm" style={[styles.row, { minHeight: rowHeights[index] }]}>
+            <View
+              key="confirm"
+              style={[styles.row, styles.wrapping, { minHeight: rowHeights[index] }]}
+            >
               <ConfirmRow
                 choice={stage.choice}
                 disabled={blocked || !steady}
@@ -90,4 +93,6 @@ export function AnswerControls({ machineId, request, options, form }: Props) {
 const styles = StyleSheet.create({
   rows: { gap: space.sm },
   row: { flexDirection: 'row', gap: space.sm },
+  // In large text one button goes under the other, rather than break its word.
+  wrapping: { flexWrap: 'wrap', alignContent: 'stretch' },
 })

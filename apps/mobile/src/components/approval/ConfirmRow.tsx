@@ -30,4 +30,4 @@ export function ConfirmRow({ choice: { gesture, label }, disabled, onConfirm, on
   )
 }
 
-const styles = StyleSheet.create({ half: { flex: 1 } })
+const styles = StyleSheet.create({ half: { flexGrow: 1, minWidth: '48%' } })

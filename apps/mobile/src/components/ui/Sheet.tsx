@@ -1,4 +1,4 @@
-import { size, space, stroke } from '@farnod/shared/theme'
+import { maxTextScale, size, space, stroke } from '@farnod/shared/theme'
 import { TrueSheet } from '@lodev09/react-native-true-sheet'
 import { useLayoutEffect, useRef, type ReactNode } from 'react'
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
@@ -55,7 +55,12 @@ export function Sheet({ title, onClose, dismissible = true, children }: Props) {
         contentContainerStyle={[styles.content, { borderColor: colors.outline }]}
       >
         <View style={styles.head}>
-          <Text role="heading" variant="title" style={styles.title}>
+          <Text
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={maxTextScale.bar}
+            style={styles.title}
+          >
             {title}
           </Text>
           <IconButton icon="close" label="Close" style={styles.close} onPress={onClose} />
