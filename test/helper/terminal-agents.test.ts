@@ -48,7 +48,7 @@ test.each(['openClaude', 'openCodex'] as const)(
 )
 
 test("an ended session's terminal is no way round the check of another agent", async () => {
-  const { pane, sessionId } = await openShellSession(computer, phone)
+  const { sessionId } = await openShellSession(computer, phone)
   const terminal = await watchTerminal(phone, sessionId)
   await terminal.takeOver()
   await terminal.enter('claude --permission-mode manual "clean up"')

@@ -19,10 +19,10 @@ function serve(letters, onPage?) {
 }
 
 const listeners = {}
+const held = () => useTimelineStore.getState()[sessionKey(ids)].items
 const shown = () =>
-  useTimelineStore
-    .getState()
-    [sessionKey(ids)].items.map(({ id }) => id)
+  held()
+    .map(({ id }) => id)
     .join('')
 
 beforeEach(async () => {

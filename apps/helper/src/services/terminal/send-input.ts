@@ -37,15 +37,16 @@ export async function sendInput(
   paneId: string,
   input: TerminalInput,
 ): Promise<void> {
-  async function deliver(command: string, prepare: string[] = [], undo = 'display-message -p') {
+  async function deliver(command: string, prepare: string[] = [], tidy: string[] = []) {
+    const report = `display-message -p -t ${paneId} '${OBSTACLE}'`
     const commands = [
-      `display-message -p -t ${paneId} '${OBSTACLE}'`,
       // Copy mode would swallow keys, and strip a paste of its brackets.
       `copy-mode -q -t ${paneId}`,
       ...prepare,
-      `if-shell -F -t ${paneId} '${OBSTACLE}' '${undo}' ${JSON.stringify(command)}`,
+      `if-shell -F -t ${paneId} '${OBSTACLE}' ${JSON.stringify(report)} ${JSON.stringify(command)}`,
+      ...tidy,
     ]
-    const [[obstacle = ''] = []] = await tmux.run(commands, commands.length + 1)
+    const [obstacle = ''] = (await tmux.run(commands, commands.length + 1)).flat()
     const reason = OBSTACLES[obstacle]
     if (reason) throw new Refusal('unavailable', reason)
   }
@@ -55,11 +56,9 @@ export async function sendInput(
   const bytes = Buffer.from(text)
   if (bytes.length > MAX_TYPED_BYTES || /[\n\t]/.test(text)) {
     const name = `farnod-${randomUUID()}`
-    await deliver(
-      `paste-buffer -p -d -b ${name} -t ${paneId}`,
-      fillBuffer(name, bytes),
+    await deliver(`paste-buffer -p -b ${name} -t ${paneId}`, fillBuffer(name, bytes), [
       `delete-buffer -b ${name}`,
-    )
+    ])
   } else if (text) {
     await deliver(`send-keys -t ${paneId} -H${bytes.toString('hex').replace(/../g, ' $&')}`)
   }

@@ -1,4 +1,4 @@
-import { radius, size, space, stroke, typeStyles } from '@farnod/shared/theme'
+import { maxTextScale, radius, size, space, stroke, typeStyles } from '@farnod/shared/theme'
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native'
 import { useTheme } from '../../theme/use-theme'
 import { IconButton } from '../ui'
@@ -23,6 +23,7 @@ export function MessageField({ label, composer }: Props) {
     >
       <TextInput
         multiline
+        maxFontSizeMultiplier={maxTextScale.bar}
         aria-label={label}
         placeholder={width / fontScale < ROOMY_WIDTH ? 'Message' : label}
         placeholderTextColor={colors.soft}

@@ -1,4 +1,4 @@
-import { radius, size, stroke } from '@farnod/shared/theme'
+import { maxTextScale, radius, size, stroke } from '@farnod/shared/theme'
 import { Pressable, StyleSheet, View, type PressableProps } from 'react-native'
 import { useTheme } from '../../theme/use-theme'
 import { Icon, Text, type IconName } from '../ui'
@@ -37,7 +37,7 @@ export function KeyCap({ label, icon, isHeld = false, disabled, ...rest }: Props
           {icon ? (
             <Icon name={icon} size={18} tone={tone} />
           ) : (
-            <Text variant="smallStrong" tone={tone} maxFontSizeMultiplier={1.3}>
+            <Text variant="smallStrong" tone={tone} maxFontSizeMultiplier={maxTextScale.tight}>
               {label}
             </Text>
           )}
