@@ -2,7 +2,7 @@ import { rspack, type RspackOptions } from '@rspack/core'
 import { readFileSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
 
-export type BrowserBuild = {
+type BrowserBuild = {
   mode: 'development' | 'production'
   outputPath?: string
   /** Adds the demo computers' panel and codes, which need the server of `npm run dev`. */

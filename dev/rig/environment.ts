@@ -17,7 +17,7 @@ export function foldersIn(root: string, temp: string) {
     farnodHome: join(home, '.farnod'),
   }
 }
-export type Folders = ReturnType<typeof foldersIn>
+type Folders = ReturnType<typeof foldersIn>
 
 /** Nothing is inherited, so no key or setting of the user's can reach a demo computer. */
 export function buildEnvironment(folders: Folders, modelUrl: string): Environment {

@@ -12,7 +12,7 @@ import { CHECKOUT } from './programs'
 import { noteChild, sweep } from './sweep'
 
 export type RunOptions = { cwd?: string; env?: Environment; input?: string }
-export type RunResult = { code: number | null; stdout: string; stderr: string }
+type RunResult = { code: number | null; stdout: string; stderr: string }
 
 const GIT_CONFIG = `[user]
   name = Demo

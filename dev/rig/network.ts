@@ -2,7 +2,7 @@ import { connect, createServer, type Socket } from 'node:net'
 import type { Address } from '@farnod/shared/schema'
 import { listenOnLoopback, LOOPBACK } from './loopback'
 
-export type Tap = (bytes: Buffer, from: 'phone' | 'helper') => void
+type Tap = (bytes: Buffer, from: 'phone' | 'helper') => void
 
 /** The network between a phone and the helper: a TCP proxy that can fail as real ones do. */
 export async function startNetwork(findHelperPort: () => Promise<number | null>) {
@@ -75,4 +75,3 @@ export async function startNetwork(findHelperPort: () => Promise<number | null>)
     },
   }
 }
-export type Network = Awaited<ReturnType<typeof startNetwork>>

@@ -5,7 +5,7 @@ import { without } from '../services/records'
 import type { Runtime } from '../services/runtime'
 
 const textsSchema = z.object({ note: z.string(), replies: z.record(z.string(), z.string()) })
-export type AnswerTexts = z.infer<typeof textsSchema>
+type AnswerTexts = z.infer<typeof textsSchema>
 
 const stateSchema = z.record(z.string(), z.record(z.string(), textsSchema))
 

@@ -19,7 +19,7 @@ const ACKNOWLEDGEMENT_WAIT_MS = 10_000
 const CLOSED_REQUESTS_KEPT = 30
 
 const stateSchema = z.record(z.string(), z.record(z.string(), requestSchema))
-export type RequestsByMachine = z.infer<typeof stateSchema>
+type RequestsByMachine = z.infer<typeof stateSchema>
 
 /** By machine, then by id: every open request, and the last few that closed. */
 export const useApprovalStore = create<RequestsByMachine>(() => ({}))

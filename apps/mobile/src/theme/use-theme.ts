@@ -6,7 +6,7 @@ export const themes = {
   dark: { scheme: 'dark', colors: palettes.dark },
 } as const
 
-export type Theme = (typeof themes)[keyof typeof themes]
+type Theme = (typeof themes)[keyof typeof themes]
 
 export const ThemeContext = createContext<Theme>(themes.light)
 

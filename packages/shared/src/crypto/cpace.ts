@@ -8,7 +8,7 @@ import { transcript, type Part } from './transcript'
 const { Point } = ristretto255
 const DOMAIN = 'CPaceRistretto255'
 
-export type CpaceSession = { password: Part; channel: Part; sessionId: Uint8Array }
+type CpaceSession = { password: Part; channel: Part; sessionId: Uint8Array }
 type Contribution = { share: Uint8Array; data: Part }
 
 export function randomScalar(): bigint {

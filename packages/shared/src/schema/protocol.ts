@@ -13,7 +13,7 @@ export const PROTOCOL_VERSION = 1
 /** Order holds within a lane. Urgent messages overtake bulk ones. */
 export type Lane = 'urgent' | 'bulk'
 
-export type CallRow = {
+type CallRow = {
   params: z.ZodMiniType
   result: z.ZodMiniType
   /** The lane of the reply. */
@@ -21,7 +21,7 @@ export type CallRow = {
   /** The call cites the last heartbeat that the phone saw, and is refused once that is stale. */
   timely?: true
 }
-export type EventRow = { data: z.ZodMiniType; lane: Lane }
+type EventRow = { data: z.ZodMiniType; lane: Lane }
 
 export const helloSchema = z.object({
   version: z.string(),

@@ -12,7 +12,7 @@ export const REFUSAL_CODES = [
   'too_many',
   'failed',
 ] as const
-export type RefusalCode = (typeof REFUSAL_CODES)[number]
+type RefusalCode = (typeof REFUSAL_CODES)[number]
 
 /** The helper's "no" to a call. Nothing was done, and the message is written for people. */
 export class Refusal extends Error {

@@ -23,7 +23,7 @@ export const progressSchema = z.object({
   /** Whether the agent's own record has told how the prompt ended. */
   confirmed: z.boolean(),
 })
-export type Progress = z.infer<typeof progressSchema>
+type Progress = z.infer<typeof progressSchema>
 
 export type Step =
   | { type: 'passed'; answer: z.infer<typeof passedAnswerSchema> }

@@ -10,7 +10,7 @@ import type { Prompt, PromptOption } from '../agents/agent'
 import { rateActions, rateGrant } from '../risk/rate'
 import type { Place } from '../risk/subject'
 
-export type RatedPrompt = Pick<Approval, 'tier' | 'summary'> & { body: ApprovalBody }
+type RatedPrompt = Pick<Approval, 'tier' | 'summary'> & { body: ApprovalBody }
 
 const MAX_SUMMARY_COMMAND_LENGTH = 80
 const MAX_SUMMARY_LENGTH = 140
