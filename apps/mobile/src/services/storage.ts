@@ -12,6 +12,8 @@ type StoredFormat<T> = {
   schema: z.ZodMiniType<T>
   /** What the user made is written at once. A cache of the computer's facts may wait a moment. */
   kind: 'user' | 'cache'
+  /** The key that takes over this one's data. While that is unsaved, this stays as it was stored. */
+  heir?: string
 }
 
 type Slot<T> = {
@@ -61,6 +63,7 @@ export function createStorage(values: KeyValueStore, report: (message: string) =
     const { key, stored } = locate(format)
     let isReported = false
     function write(value: T) {
+      if (format.heir && delayed.has(format.heir)) return
       try {
         values.write(key, JSON.stringify({ version: format.version, value }))
         // A failed write stays in line, and is tried again at each flush.

@@ -75,6 +75,7 @@ export function startDrafts({ hub, storage }: Runtime) {
     version: 1,
     schema: stateSchema,
     kind: 'user',
+    heir: 'outbox',
   })
   hub.on('machine.forgotten', (machineId) =>
     useDraftStore.setState((drafts) => withoutMachine(drafts, machineId), true),

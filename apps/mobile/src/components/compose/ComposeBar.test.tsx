@@ -135,6 +135,21 @@ test.each([1, 2, 3])(
   },
 )
 
+test('a phone too full to store a sent message keeps its draft', async () => {
+  const { computer, device } = await showBar()
+  type('Keep me')
+  const { write } = device.store
+  device.store.write = (key, value) => {
+    if (key === 'outbox') throw new Error('No space')
+    write(key, value)
+  }
+  await press('Start turn')
+  screen.unmount()
+
+  await launchPart(device, <Conversation machineId={computer.id} sessionId="session-1" />)
+  expect(field()).toHaveDisplayValue('Keep me')
+})
+
 test('a message whose receipt is unreadable settles with no reconnect', async () => {
   await showBar((computer) => {
     computer.reply('turn.start', () => Promise.reject(faults.unreadable('lost')))
