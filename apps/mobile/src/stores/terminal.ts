@@ -13,6 +13,8 @@ const CHECK_PROBLEMS = {
     'Typing while a destructive request is open needs biometrics or a passcode, and this phone has neither.',
 }
 
+const CONTROL_LOST = 'Your control ended when the connection to the pane broke.'
+
 type Feed = { status: 'waiting' | 'live' } | { status: 'ended'; message: string }
 
 type TerminalState = {
@@ -42,7 +44,12 @@ export function createTerminal(hub: LinkHub, machineId: string, sessionId: strin
   }))
   const { getState: get, setState: set } = store
   const isLive = () => get().feed.status === 'live'
-  const interrupt = (feed: Feed) => set({ feed, hasControl: false })
+  const interrupt = (feed: Feed) =>
+    set(({ hasControl, problem }) => ({
+      feed,
+      hasControl: false,
+      problem: problem ?? (hasControl ? CONTROL_LOST : null),
+    }))
   // If one of these is lost, so is the connection, and the helper lets go of everything.
   const ignore = () => {}
   let attaching = Promise.resolve()
@@ -110,7 +117,7 @@ export function createTerminal(hub: LinkHub, machineId: string, sessionId: strin
     if (releases !== releasesBefore) return
     set({ checked: destructive })
     await hub.call(machineId, 'terminal.control', { sessionId, checked: destructive })
-    if (releases === releasesBefore) set({ hasControl: true })
+    if (releases === releasesBefore) set({ hasControl: true, problem: null })
   }
 
   function takeOver(destructive: string[], checkUser: () => Promise<UserCheckResult>) {

@@ -115,6 +115,15 @@ test('a pane that closes ends control and says so', async () => {
   expect(screen.getByRole('button', { name: 'Take over' })).toBeDisabled()
 })
 
+test('control that a new attachment ends is not lost without a word', async () => {
+  await open()
+  await press('Take over')
+  await act(async () => computer.emit('terminal.closed', { sessionId }))
+  expect(screen.getByText(/^Your control ended/)).toBeOnTheScreen()
+  await press('Take over')
+  expect(screen.queryByText(/^Your control ended/)).toBeNull()
+})
+
 test('a session outside tmux says why it has no terminal', async () => {
   const terminal = { on: false, reason: 'Not inside tmux.' } as const
   await open(aSession({ capabilities: { ...aSession().capabilities, terminal } }))
