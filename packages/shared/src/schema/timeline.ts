@@ -15,7 +15,7 @@ export const timelineItemSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('message'),
     author: z.enum(['agent', 'user', 'keyboard']),
-    /** The sender, when the author is `user`. */
+    /** The sender, when the author is `user` and the helper still knows. */
     phone: z.nullable(phoneRefSchema),
     ...itemShape,
     ...pagedTextShape,

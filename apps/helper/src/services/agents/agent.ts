@@ -57,9 +57,9 @@ export type Closing =
   /** Nobody answered: the turn or session ended, or the agent withdrew or denied the prompt. */
   | { by: 'agent'; reason: string; outcome: Effect | null; at?: number }
 
-/** The host adds approvals, and credits a phone's delivered messages: report those as `keyboard`. */
+/** The host adds approvals, and names the phone behind a message from the `user`. */
 export type AgentItem =
-  | { kind: 'message'; id: string; at: number; author: 'agent' | 'keyboard'; text: string }
+  | { kind: 'message'; id: string; at: number; author: 'agent' | 'user' | 'keyboard'; text: string }
   | Extract<TimelineItem, { kind: 'tool' | 'system' }>
 
 /** What an adapter reports to. A session is reported before anything that names it. */

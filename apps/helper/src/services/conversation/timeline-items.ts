@@ -5,10 +5,10 @@ import { textPiece } from './text-piece'
 
 const pagedText = (whole: string) => ({ text: textPiece(whole, 0).text, length: whole.length })
 
-/** An agent can't tell a phone from the keyboard, so the helper's journal does. */
+/** An agent doesn't know which phone wrote, or on which hunk. The helper's journal does. */
 export function fromAgentItem(item: AgentItem, messages: Messages): TimelineItem {
   if (item.kind !== 'message') return item
-  const sent = item.author === 'keyboard' ? messages.deliveredAs(item.id) : undefined
+  const sent = item.author === 'user' ? messages.deliveredAs(item.id) : undefined
   if (!sent) return { ...item, phone: null, ...pagedText(item.text) }
 
   const fromPhone = { id: item.id, at: item.at, phone: sent.phone, ...pagedText(sent.text) }

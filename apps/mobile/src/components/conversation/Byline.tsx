@@ -16,7 +16,9 @@ export const Byline = memo(function Byline({ ids: { machineId, sessionId }, item
   function nameAuthor() {
     if (item.phone) return item.phone.id === ownPhoneId ? 'This phone' : reveal(item.phone.name)
     if (item.kind === 'message' && item.author === 'agent') return agent && AGENT_NAMES[agent]
-    return 'At the keyboard'
+    return item.kind === 'message' && item.author === 'keyboard'
+      ? 'At the keyboard'
+      : 'Sent remotely'
   }
 
   return (

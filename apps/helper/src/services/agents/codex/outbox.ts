@@ -29,7 +29,7 @@ export class Outbox {
     this.pending.set(id, message)
     try {
       const input = [{ type: 'text', text }]
-      const query = { threadId: thread.id, input, clientUserMessageId: id }
+      const query = { threadId: thread.id, input, clientUserMessageId: clientIdFor(id) }
       message.turnId = (await this.connection.call('turn/start', query)).turn.id
       if (message.turnId === thread.lastEndedTurnId) await this.settle(id, message, NEVER_READ)
     } catch (error) {
@@ -40,9 +40,10 @@ export class Outbox {
   }
 
   arrived({ id: itemId, item }: Entry): void {
-    if (item.type !== 'userMessage' || !item.clientId) return
-    this.pending.delete(item.clientId)
-    this.host.messageSettled(item.clientId, { status: 'delivered', itemId })
+    const id = messageIdOf(item)
+    if (id === null) return
+    this.pending.delete(id)
+    this.host.messageSettled(id, { status: 'delivered', itemId })
   }
 
   /** Looks a thread's messages up in its history, and gives up on those whose turn is over. */
@@ -71,7 +72,7 @@ export class Outbox {
       this.connection,
       message.thread.id,
       message.at - CLOCK_SLACK_MS,
-      ({ item }) => item.type === 'userMessage' && item.clientId === id,
+      ({ item }) => messageIdOf(item) === id,
     )
     if (found) return this.arrived(found)
     if (!reason || this.pending.get(id) !== message) return

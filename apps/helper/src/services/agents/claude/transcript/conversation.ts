@@ -55,6 +55,6 @@ export class Conversation {
     if (entry.type !== 'prompt') return
     this.lastPromptAt = at
     this.firstPrompt ??= shorten(entry.item.text, MAX_TITLE_LENGTH)
-    if (entry.fromPhone) this.lastFromPhone = { id: entry.item.id, at }
+    if (entry.item.author === 'user') this.lastFromPhone = { id: entry.item.id, at }
   }
 }

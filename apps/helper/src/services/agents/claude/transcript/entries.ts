@@ -13,7 +13,7 @@ export type MessageItem = Extract<AgentItem, { kind: 'message' }>
 
 /** What a transcript record means to Farnod. */
 export type Entry =
-  | { type: 'prompt'; item: MessageItem; fromPhone: boolean }
+  | { type: 'prompt'; item: MessageItem }
   | { type: 'remark'; item: AgentItem }
   | { type: 'call'; item: ToolItem; callId: string; tool: string; fingerprint: string }
   | { type: 'started'; callId: string; at: number }
@@ -60,8 +60,8 @@ function fromUser(text: string, origin: TranscriptRecord['origin'], stamp: Stamp
     const sender = origin.kind === 'peer' ? 'another session' : (origin.name ?? origin.kind)
     return notice(`From ${sender}: ${text}`, stamp)
   }
-  const item: MessageItem = { kind: 'message', author: 'keyboard', text, ...stamp }
-  return [{ type: 'prompt', item, fromPhone }]
+  const author = fromPhone ? 'user' : 'keyboard'
+  return [{ type: 'prompt', item: { kind: 'message', author, text, ...stamp } }]
 }
 
 function fromAssistant(block: Block, record: TranscriptRecord, stamp: Stamp): Entry[] {

@@ -4,6 +4,7 @@ import { digest } from '../../../../digest'
 import type { AgentItem } from '../../agent'
 import { shortPath } from '../../short-path'
 import { unwrapShell } from '../shell-words'
+import { messageIdOf } from '../wire/client-id'
 import type { Item } from '../wire/item'
 import type { Turn } from '../wire/thread'
 
@@ -134,7 +135,13 @@ function headline(item: Item, cwd: string | undefined): [Tool['action'], string]
 function toAgentItem({ id, at, item }: Entry, cwd: string | undefined): AgentItem {
   switch (item.type) {
     case 'userMessage':
-      return { kind: 'message', id, at, author: 'keyboard', text: wholeText(item) }
+      return {
+        kind: 'message',
+        id,
+        at,
+        author: messageIdOf(item) ? 'user' : 'keyboard',
+        text: wholeText(item),
+      }
     case 'agentMessage':
     case 'plan':
       return { kind: 'message', id, at, author: 'agent', text: wholeText(item) }
