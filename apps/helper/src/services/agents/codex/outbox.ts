@@ -4,6 +4,7 @@ import { ServerError, TieCut } from './server/errors'
 import type { Thread } from './threads/thread'
 import type { Entry } from './timeline/entry'
 import { searchHistory } from './timeline/history'
+import { clientIdFor, messageIdOf } from './wire/client-id'
 
 /** `turnId` is the turn that Codex took the message for, once it has said so. */
 type Pending = { thread: Thread; at: number; turnId: string | null }
