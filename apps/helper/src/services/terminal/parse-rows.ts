@@ -20,6 +20,8 @@ const SHAPES = '→←↑↓▮◆▒␉␌␍␊°±␤␋┘┐┌└┼⎺⎻
 
 const TAB_STOP = 8
 
+const CARRIED_CODES = /\x1b\[[\d;:]*m|[\x0e\x0f]/g
+
 const palette = createColorPalette()
 
 function toColor(color: Color): TerminalColor {
@@ -77,4 +79,24 @@ export function parseRows(lines: string[], widths: Pick<CellWidths, 'split'>): T
     }
     return trimEnd(row)
   })
+}
+
+/** The rows of a capture that can differ from the one before it. The others aren't parsed. */
+export function parseTouchedRows(
+  lines: string[],
+  linesBefore: string[],
+  widths: Pick<CellWidths, 'split'>,
+): [index: number, row: TerminalRow][] {
+  const codesOf = (text = '') => text.match(CARRIED_CODES)?.join('') ?? ''
+  const differs = (line: string, index: number) => line !== linesBefore[index]
+  const first = lines.findIndex(differs)
+  if (first < 0) return []
+
+  const restyles = lines.some(
+    (line, index) => differs(line, index) && codesOf(line) !== codesOf(linesBefore[index]),
+  )
+  const end = restyles ? lines.length : lines.findLastIndex(differs) + 1
+  const carried = codesOf(lines.slice(0, first).join(''))
+  const [, ...rows] = parseRows([carried, ...lines.slice(first, end)], widths)
+  return rows.map((row, index) => [first + index, row])
 }

@@ -1,16 +1,17 @@
 import type { TerminalFrame } from '@farnod/shared/schema'
 import type { ControlClient } from '../tmux/control-client'
 import type { CellWidths } from './cell-widths'
-import { parseRows } from './parse-rows'
+import { parseTouchedRows } from './parse-rows'
 
 const GEOMETRY = '#{pane_width} #{pane_height} #{cursor_x} #{cursor_y} #{cursor_flag}'
 
-export type ScreenChange = Omit<TerminalFrame, 'frame'>
+type ScreenChange = Omit<TerminalFrame, 'frame'>
 
 /** Reads tmux's own picture of a pane, which is right however late in a program the phone comes. */
 export class Screen {
   private geometry = ''
-  private rowKeys: string[] = []
+  private lines: string[] = []
+  private readonly rowKeys: string[] = []
 
   constructor(
     private readonly tmux: ControlClient,
@@ -25,11 +26,15 @@ export class Screen {
       `display-message -p -t ${this.paneId} '${GEOMETRY}'`,
     ])
     await this.widths.learn(lines)
-    const allRows = parseRows(lines, this.widths)
-    const rowKeys = allRows.map((row) => JSON.stringify(row))
-    const rows = [...allRows.entries()].filter(([index]) => rowKeys[index] !== this.rowKeys[index])
+    const rows: ScreenChange['rows'] = []
+    for (const [index, row] of parseTouchedRows(lines, this.lines, this.widths)) {
+      const key = JSON.stringify(row)
+      if (key !== this.rowKeys[index]) rows.push([index, row])
+      this.rowKeys[index] = key
+    }
     const isSame = rows.length === 0 && geometry === this.geometry
-    this.rowKeys = rowKeys
+    this.rowKeys.length = lines.length
+    this.lines = lines
     this.geometry = geometry
 
     const [width = 0, height = 0, x = 0, y = 0, shown] = geometry.split(' ').map(Number)
