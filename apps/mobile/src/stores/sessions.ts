@@ -5,7 +5,7 @@ import { without } from '../services/records'
 import type { Runtime } from '../services/runtime'
 
 const stateSchema = z.record(z.string(), z.record(z.string(), sessionSchema))
-export type SessionsByMachine = z.infer<typeof stateSchema>
+type SessionsByMachine = z.infer<typeof stateSchema>
 
 /** Sessions by machine, then by id. */
 export const useSessionStore = create<SessionsByMachine>(() => ({}))

@@ -24,7 +24,7 @@ export const helperEnvelopeSchema = z.union([
   z.extend(refusalSchema, { id: countSchema }),
   z.object({ id: countSchema, result: z.unknown() }),
 ])
-export type HelperEnvelope = z.infer<typeof helperEnvelopeSchema>
+type HelperEnvelope = z.infer<typeof helperEnvelopeSchema>
 
 export const snapshotEnvelopeSchema = z.object({ hello: helloSchema, fleet: fleetSchema })
 export type SnapshotEnvelope = z.infer<typeof snapshotEnvelopeSchema>

@@ -5,7 +5,7 @@ import type { Agent, AgentSession } from '../agents/agent'
 import { paneExists } from '../tmux/pane'
 import { findRepository, type Repository } from './repository'
 
-export type TrackedSession = Repository & { facts: AgentSession; agent: Agent; ended: boolean }
+type TrackedSession = Repository & { facts: AgentSession; agent: Agent; ended: boolean }
 
 type Entry = TrackedSession & { waiting: boolean; changedAt: number; shown: Session | null }
 

@@ -8,7 +8,7 @@ const SKIN_TONED = /\p{Emoji_Modifier_Base}\p{Emoji_Modifier}$/u
 const FLAG = /^\p{Regional_Indicator}{2}$/u
 const QUESTION_SIZE = 200
 
-export type Piece = Pick<StyledRun, 'text' | 'cells'>
+type Piece = Pick<StyledRun, 'text' | 'cells'>
 type Glyph = Required<Piece>
 
 /** A capture holds no widths, and they differ between systems, so the running tmux is asked. */

@@ -2,7 +2,7 @@ import { type ChildProcessByStdio, spawn } from 'node:child_process'
 import type { Readable, Writable } from 'node:stream'
 import { Refusal } from '@farnod/shared/schema'
 
-export type ControlListener = {
+type ControlListener = {
   onOutput(paneId: string, size: number): void
   /** Any other news, such as a new layout or a closed window. */
   onNotice(): void

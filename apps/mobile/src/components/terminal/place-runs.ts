@@ -4,7 +4,7 @@ import type { StyledRun, TerminalRow } from '@farnod/shared/schema'
 const PIECES = /([ -~\u00a0-\u00ac\u00ae-\u0113\u0400-\u045f\u2500-\u259f]+)|[^]/g
 
 /** With `isForeign` the text is one glyph whose own width can't be trusted. */
-export type PlacedRun = StyledRun & { column: number; cells: number; isForeign: boolean }
+type PlacedRun = StyledRun & { column: number; cells: number; isForeign: boolean }
 
 /** Gives every piece its column, so that no glyph can push the rest of its row out of line. */
 export function placeRuns(row: TerminalRow): PlacedRun[] {
