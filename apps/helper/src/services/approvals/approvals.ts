@@ -26,7 +26,7 @@ const TAKE_UP_MS = 8000
 const KEYS_CREDIT_MS = 2000
 
 const outOfReach = (reason: string): Step => ({ type: 'outOfReach', reason })
-const KEYBOARD_ONLY = outOfReach("This dialog can't be answered from a card.")
+const KEYBOARD_ONLY = outOfReach("A card can't answer this. Use the terminal or the keyboard.")
 const RESTARTED = outOfReach('The helper restarted, and the prompt is with the keyboard.')
 const NOT_TAKEN = outOfReach('The agent has not confirmed the answer that it was given.')
 

@@ -3,8 +3,8 @@ import { showsMenu, type Status } from '../status'
 import { RECORD_LAG_MS, SILENCE_MS } from './judge'
 
 const ASKS = new Map([
-  ['permission prompt', 'Claude Code asks for permission.'],
-  ['input needed', 'Claude Code asks for input.'],
+  ['permission prompt', 'Claude Code asks for permission'],
+  ['input needed', 'Claude Code asks for input'],
 ])
 
 const memoFor = (status: Status) => `dialog ${status.statusUpdatedAt}`
@@ -44,13 +44,12 @@ export class OtherDialog {
       sessionId: this.sessionId,
       openedAt: status.statusUpdatedAt || Date.now(),
       kind: 'other',
-      title: showsMenu(status) ? 'A dialog is open' : 'Claude Code is waiting',
-      command: ASKS.get(status.waitingFor) ?? 'Claude Code shows a dialog on the computer.',
+      title: ASKS.get(status.waitingFor) ?? 'Claude Code shows a dialog',
+      command: '',
       cwd: status.cwd,
       actions: [showsMenu(status) ? { kind: 'question' } : { kind: 'unknown', name: 'dialog' }],
       options: [],
       denyEffect: '',
-      notice: 'Use the terminal or the keyboard to see it and answer.',
     })
   }
 

@@ -41,7 +41,6 @@ export function keyboardCard(name: string, command: string, cwd: string): Card {
     actions: [{ kind: 'unknown', name }],
     choices: [],
     denyEffect: '',
-    notice: 'Answer it in the terminal or at the keyboard.',
     witness: null,
   }
 }
