@@ -1,5 +1,5 @@
 import { formatAddress, type Invitation } from '@farnod/shared/schema'
-import { countOf } from '@farnod/shared/text'
+import { countOf, formatFingerprint } from '@farnod/shared/text'
 import { Command } from 'commander'
 import { askHelper } from '../control/client'
 import { offerSchema, pairingOutcomeSchema } from '../control/messages'
@@ -59,6 +59,6 @@ function describe({ host, otherHosts = [], port, code, fingerprint }: Invitation
     ['Address', formatAddress({ host, port })],
     ...otherHosts.map((other) => ['  or', formatAddress({ host: other, port })]),
     ['Pairing code', `${code.slice(0, 3)} ${code.slice(3)}`],
-    ['Fingerprint', fingerprint],
+    ['Fingerprint', formatFingerprint(fingerprint)],
   ])
 }

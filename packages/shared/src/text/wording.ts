@@ -12,3 +12,8 @@ export function shorten(text: string, maxLength: number): string {
   if (line.length <= maxLength && start.length <= maxLength * 4) return line
   return `${line.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`
 }
+
+/** In groups, alike on the phone and the computer, for comparing by eye. */
+export function formatFingerprint(fingerprint: string): string {
+  return fingerprint.replace(/.{4}(?=.)/g, '$& ')
+}

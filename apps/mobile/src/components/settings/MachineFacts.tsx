@@ -1,3 +1,4 @@
+import { formatFingerprint } from '@farnod/shared/text'
 import { radius, space } from '@farnod/shared/theme'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -42,7 +43,7 @@ export function MachineFacts({ machine }: Props) {
       >
         <View style={[styles.well, { backgroundColor: colors.well }]}>
           <Text variant="code" selectable>
-            {machine.id.match(/.{1,4}/g)?.join(' ')}
+            {formatFingerprint(machine.id)}
           </Text>
         </View>
       </Section>
