@@ -32,6 +32,13 @@ test('a server is joined once its folders appear, however long or odd their path
   expect(await phone.waitForSession()).toMatchObject({ id: THREAD_ID, tmuxTarget: null })
 })
 
+test('a session that is first read in the moment of its start shows all the same', async () => {
+  server.startThread('young')
+  expect(await phone.waitForSession({ id: 'young' })).toMatchObject({ state: 'idle' })
+  server.notify('thread/closed', { threadId: 'young' })
+  await phone.waitForSession({ id: 'young', state: 'ended' })
+})
+
 test.each([
   ['kind of request', 'item/teleport/requestApproval', {}],
   ['decision', COMMAND, { command: 'ls', availableDecisions: ['accept', 'acceptForEver'] }],

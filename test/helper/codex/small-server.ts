@@ -19,8 +19,8 @@ export async function startSmallServer(codexHome: string, version: string) {
   const results: Record<string, object> = {
     initialize: { userAgent: `codex-tui/${version} (Linux)` },
     'thread/loaded/list': { data: [THREAD_ID] },
-    'thread/read': { thread },
   }
+  const threads = new Map<string, object>([[THREAD_ID, thread]])
   const open = new Map<number, object>()
   const replies: object[] = []
   let requests = 0
@@ -46,7 +46,8 @@ export async function startSmallServer(codexHome: string, version: string) {
         replies.push(reply)
         return resolve(id)
       }
-      send({ id, result: results[method] ?? { data: [] } })
+      const read = method === 'thread/read' && { thread: threads.get(reply.params.threadId) }
+      send({ id, result: read || (results[method] ?? { data: [] }) })
       if (method === 'thread/resume') open.forEach(send)
     }),
   )
@@ -68,6 +69,15 @@ export async function startSmallServer(codexHome: string, version: string) {
       open.set(id, { id, method, params: { threadId: THREAD_ID, turnId: 'turn', ...params } })
       send(open.get(id)!)
       return id
+    },
+    /** Like the real server, it reads a new thread as not loaded until it has announced it. */
+    startThread(id: string) {
+      threads.set(id, { ...thread, id, status: { type: 'notLoaded' } })
+      notify('thread/name/updated', { threadId: id, threadName: 'Just begun' })
+      notify('thread/started', {
+        threadId: id,
+        thread: { ...thread, id, status: { type: 'idle' } },
+      })
     },
     setFlags(...activeFlags: string[]) {
       thread.status.activeFlags = activeFlags

@@ -127,6 +127,10 @@ export class Follower {
       case 'serverRequest/resolved':
         this.prompts.resolved(thread, params.requestId)
         return void attempt("checking an answer's outcome", this.turns.awaitOutcomes(thread))
+      case 'thread/started':
+        // One that was read just before this said that it was not loaded.
+        if (thread.status === 'unloaded') this.setStatus(thread, params.thread.status)
+        return
       case 'thread/status/changed':
         return this.setStatus(thread, params.status)
       case 'thread/closed':
