@@ -1,9 +1,9 @@
 import { resolve } from 'node:path'
-import { createInterface } from 'node:readline'
 import { pipeline } from 'node:stream/promises'
 import { countOf, reveal } from '@farnod/shared/text'
 import { Command } from 'commander'
 import * as z from 'zod/mini'
+import { linesOf } from '../lines'
 import { errorCode, Problem } from '../problem'
 import { rateActions } from '../services/risk/rate'
 import type { Place, Rating } from '../services/risk/subject'
@@ -73,7 +73,7 @@ async function explainLines(rate: Rate): Promise<void> {
 
   async function* rows() {
     let number = 0
-    for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
+    for await (const line of linesOf(process.stdin)) {
       number++
       if (line.trim() === '') continue
       const parsed = parseLine(line.trim())

@@ -1,7 +1,7 @@
 import { once } from 'node:events'
 import { connect, type Socket } from 'node:net'
-import { createInterface } from 'node:readline'
 import type * as z from 'zod/mini'
+import { linesOf } from '../lines'
 import { errorCode, fileProblem, Problem } from '../problem'
 import type { Settings } from '../settings'
 import { checkFolderIsOurs } from '../storage/private-folder'
@@ -41,7 +41,7 @@ export async function askHelper(settings: Settings, request: ControlRequest) {
   if (!socket) return null
 
   const closed = new Promise((resolve) => socket.once('close', resolve))
-  const lines = createInterface({ input: socket })[Symbol.asyncIterator]()
+  const lines = linesOf(socket)[Symbol.asyncIterator]()
   const patience = setTimeout(() => socket.destroy(hangProblem(settings)), REPLY_WAIT_MS).unref()
   socket.once('data', () => clearTimeout(patience))
   socket.write(`${JSON.stringify(request)}\n`)

@@ -1,6 +1,6 @@
 import { createServer, type Server, type Socket } from 'node:net'
-import { createInterface } from 'node:readline'
 import type { Helper } from '../helper'
+import { linesOf } from '../lines'
 import { logFault } from '../log'
 import { Problem } from '../problem'
 import { HELPER_VERSION } from '../version'
@@ -11,10 +11,8 @@ export type Controlled = { helper: Helper; stop: () => void }
 /** It listens before the helper has started, so requests wait for `controlled`. */
 export function createControlServer(controlled: () => Promise<Controlled>): Server {
   return createServer((socket) => {
-    const lines = createInterface({ input: socket })
-    lines.on('error', () => socket.destroy())
     socket.on('error', () => socket.destroy())
-    lines.once('line', async (line) => {
+    linesOf(socket).once('data', async (line: string) => {
       try {
         await serve(parseRequest(line), socket, await controlled())
       } catch (error) {
