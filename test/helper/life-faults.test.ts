@@ -128,3 +128,13 @@ test('a folder that users share is not made private', async () => {
   expect((await farnod('start')).stderr).toContain('is shared between users')
   expect(fs.statSync(env.FARNOD_HOME).mode & 0o7777).toBe(0o1777)
 })
+
+test('a plugin file that can only be half written is reported, and the old one stays', async () => {
+  await farnod('start')
+  await farnod('stop')
+  const hook = `${env.CLAUDE_CONFIG_DIR}/skills/farnod/hook.sh`
+  fs.writeFileSync(hook, 'exit 0\n')
+  const limited = ['-c', 'ulimit -f 1; exec "$@"', 'sh', process.execPath, program, 'start']
+  expect((await run('sh', limited)).stdout).toContain('plugin is not in place')
+  expect(fs.readFileSync(hook, 'utf8')).toBe('exit 0\n')
+})

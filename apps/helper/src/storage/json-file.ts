@@ -1,7 +1,7 @@
-import { appendFileSync, readFileSync } from 'node:fs'
-import writeFileAtomic from 'write-file-atomic'
+import { readFileSync } from 'node:fs'
 import type * as z from 'zod/mini'
 import { errorCode, fileProblem, Problem } from '../problem'
+import { writeWholeFile } from './whole-file'
 
 /** Null when there is no such file. An unreadable one is reported, and left as it is. */
 export function readJsonFile<T>(path: string, schema: z.ZodMiniType<T>): T | null {
@@ -22,12 +22,9 @@ export function readJsonFile<T>(path: string, schema: z.ZodMiniType<T>): T | nul
   }
 }
 
-/** A failed write leaves the old file whole. Without `fsync`, a power cut may undo a write. */
 export function writeJsonFile(path: string, value: unknown, { fsync = true } = {}): void {
-  // The library's own write takes a short count for success, which a filling disk gives.
-  const tmpfileCreated = (draft: string) => appendFileSync(draft, `${JSON.stringify(value)}\n`)
   try {
-    writeFileAtomic.sync(path, '', { mode: 0o600, fsync, tmpfileCreated })
+    writeWholeFile(path, `${JSON.stringify(value)}\n`, { fsync })
   } catch (error) {
     throw fileProblem('write', path, error)
   }

@@ -1,8 +1,8 @@
 import { rm } from 'node:fs/promises'
 import { join } from 'node:path'
-import writeFileAtomic from 'write-file-atomic'
 import * as z from 'zod/mini'
 import { logFault } from '../../../log'
+import { writeWholeFile } from '../../../storage/whole-file'
 import type { Pane } from '../../tmux/pane'
 import { listFolder, parseJson, readSmallFile, statOf } from './files'
 import type { Places } from './places'
@@ -38,7 +38,7 @@ export function handOverNote(places: Places, pid: number) {
   return {
     read: (): HandOver | null => parseJson(handOverSchema, readSmallFile(path)),
     write: (handOver: HandOver) =>
-      writeFileAtomic.sync(path, JSON.stringify({ version: 1, ...handOver }), { mode: 0o600 }),
+      writeWholeFile(path, JSON.stringify({ version: 1, ...handOver })),
   }
 }
 

@@ -1,8 +1,8 @@
 import { mkdirSync } from 'node:fs'
 import { dirname, join } from 'node:path'
-import writeFileAtomic from 'write-file-atomic'
 import { fileProblem } from '../../../problem'
 import type { Settings } from '../../../settings'
+import { writeWholeFile } from '../../../storage/whole-file'
 import { readSmallFile } from './files'
 import { placesOf } from './places'
 import { pluginFiles } from './plugin-files'
@@ -28,7 +28,7 @@ export function installPlugin(settings: Settings): { folder: string; changed: bo
   for (const { path, wanted } of outdated) {
     try {
       mkdirSync(dirname(path), { recursive: true, mode: 0o700 })
-      writeFileAtomic.sync(path, wanted, { mode: 0o600 })
+      writeWholeFile(path, wanted)
     } catch (error) {
       throw fileProblem('write', path, error)
     }
