@@ -1,7 +1,8 @@
 import { homedir, userInfo } from 'node:os'
-import { join, resolve } from 'node:path'
+import { resolve } from 'node:path'
 import { DEFAULT_PORT } from '@farnod/shared/schema'
 import { digest } from './digest'
+import { expandHome } from './expand-home'
 import { Problem } from './problem'
 
 export type Settings = {
@@ -29,7 +30,7 @@ export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
   const userHome = env.HOME || homedir()
   const read = (name: string) => env[name]?.trim() || null
   const folder = (name: string, usual: string) =>
-    resolve(read(name)?.replace(/^~(?=\/|$)/, () => userHome) ?? join(userHome, usual))
+    resolve(expandHome(read(name) ?? `~/${usual}`, userHome))
 
   const stateFolder = folder('FARNOD_HOME', '.farnod')
   return {

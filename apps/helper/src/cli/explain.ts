@@ -3,6 +3,7 @@ import { pipeline } from 'node:stream/promises'
 import { countOf, reveal } from '@farnod/shared/text'
 import { Command } from 'commander'
 import * as z from 'zod/mini'
+import { expandHome } from '../expand-home'
 import { linesOf } from '../lines'
 import { errorCode, Problem } from '../problem'
 import { rateActions } from '../services/risk/rate'
@@ -26,7 +27,7 @@ const lineSchema = z.object(
 
 function createRater(usualCwd: string): Rate {
   const settings = readSettings()
-  const absolute = (path: string) => path.trim().replace(/^~(?=\/|$)/, () => settings.userHome)
+  const absolute = (path: string) => expandHome(path.trim(), settings.userHome)
   const places = new Map<string, Place>()
   return (command, given) => {
     const cwd = resolve(absolute(usualCwd), absolute(given ?? ''))

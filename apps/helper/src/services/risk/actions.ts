@@ -1,3 +1,4 @@
+import { expandHome } from '../../expand-home'
 import { rateCommand } from './command'
 import { nameOf, type Findings, type Verdict } from './findings'
 import { rateTool } from './mcp'
@@ -19,7 +20,7 @@ function realOf(path: string): string {
 }
 
 function locate(given: string, { cwd, home }: Place): Target {
-  const path = given.replace(/^~(?=\/|$)/, () => home)
+  const path = expandHome(given, home)
   // `link/..` is the parent of the link's target, so links are followed before dots are dropped.
   return {
     real: realOf(path.startsWith('/') ? path : `${cwd}/${path}`),

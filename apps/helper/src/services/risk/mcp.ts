@@ -1,3 +1,4 @@
+import { expandHome } from '../../expand-home'
 import { rateCommand } from './command'
 import { Findings, nameOf } from './findings'
 import { codeDanger } from './languages/code'
@@ -88,10 +89,7 @@ export function rateTool(
     else if (VERB_FIELD.test(key))
       destroys(alarmIn(text) && `“${nameOf(text)}” may ${alarmIn(text)}`)
     else {
-      const path = resolvePath(
-        text.replace(/^~(?=\/|$)/, () => place.home),
-        place.cwd,
-      )
+      const path = resolvePath(expandHome(text, place.home), place.cwd)
       findings.add(looks ? rateRead(path, place) : rateChange(path, 'edit', place))
     }
   }

@@ -1,0 +1,3 @@
+export function expandHome(path: string, home: string): string {
+  return path.replace(/^~(?=\/|$)/, () => home)
+}
