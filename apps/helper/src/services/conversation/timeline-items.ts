@@ -29,7 +29,10 @@ export function interleave(agentItems: TimelineItem[], ownItems: TimelineItem[])
   const merged = [...agentItems]
   for (const item of ownItems) {
     // A message that joined a turn bears the earlier time at which it was queued.
-    const later = merged.findIndex(({ at }) => at > item.at)
+    // A denial and the interruption that it causes can share a millisecond.
+    const later = merged.findIndex(
+      ({ at, kind }) => at > item.at || (at === item.at && kind === 'system'),
+    )
     merged.splice(later < 0 ? merged.length : later, 0, item)
   }
   return merged
