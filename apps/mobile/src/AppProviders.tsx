@@ -34,7 +34,7 @@ export function AppProviders({ device, children }: Props) {
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.paper }]}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
+        <KeyboardProvider preload={false}>
           <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
           <ErrorBoundary FallbackComponent={FaultScreen}>
             <RuntimeProvider device={device}>
