@@ -15,6 +15,7 @@ type Glyph = Required<Piece>
 export class CellWidths {
   private readonly widths = new Map<string, number>()
   private joinsEmoji = true
+  private heedsJoiner = true
 
   constructor(private readonly tmux: Pick<ControlClient, 'run'>) {}
 
@@ -27,6 +28,7 @@ export class CellWidths {
       const answer = await this.tmux.run([`display-message -p '#{version} ${formats}'`])
       const [version = '', ...widths] = answer.flat().join('').split(' ')
       this.joinsEmoji = !/^3\.[23](?!\d)/.test(version)
+      this.heedsJoiner = !/^3\.2(?!\d)/.test(version)
       characters.forEach((character, index) =>
         this.widths.set(character, Number(widths[index] ?? 1)),
       )
@@ -62,7 +64,7 @@ export class CellWidths {
   private joinedWidth(glyph: Glyph, character: string, cells: number): number | null {
     if (character < '\x80') return null
     if (character === EMOJI_SELECTOR && this.joinsEmoji) return 2
-    if (cells === 0 || glyph.text.endsWith(JOINER)) return glyph.cells
+    if (cells === 0 || (this.heedsJoiner && glyph.text.endsWith(JOINER))) return glyph.cells
     if (character.length === 1) return null
     const text = glyph.text + character
     if (SKIN_TONED.test(text)) return this.joinsEmoji ? 2 : glyph.cells + cells
