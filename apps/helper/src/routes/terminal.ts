@@ -6,34 +6,31 @@ import { TerminalSeat } from '../services/terminal/terminal-seat'
 import { perCaller } from './per-caller'
 import type { RouteFamily } from './route'
 
-type Needs = { sessions: Sessions; approvals: Pick<Approvals, 'openIn' | 'notePhoneKeys'> }
+type Needs = { sessions: Sessions; approvals: Pick<Approvals, 'openRequests' | 'notePhoneKeys'> }
 
 export function terminalRoutes({ sessions, approvals }: Needs): RouteFamily<'terminal'> {
   const seatOf = perCaller(({ emit, closed }) => new TerminalSeat(emit, closed))
 
-  /** Refuses unless the check covers all that a key could approve. Gives the pane's own sessions. */
-  function admit(sessionId: string, { pane }: Terminal, checked: string[]): string[] {
-    const all = sessions.list()
-    const attached = all.find(({ id }) => id === sessionId)
-    const ids = all.flatMap(({ id, tmuxTarget }) => (tmuxTarget === pane.id ? id : []))
-    const requests = all
-      .filter((other) => ids.includes(other.id) || keysCanReach(attached, other))
-      .flatMap(({ id }) => approvals.openIn(id))
-    if (requests.some(({ id, tier }) => tier === 'destructive' && !checked.includes(id))) {
+  /** Refuses unless the check covers all that a key could approve. */
+  function admit(sessionId: string, { pane }: Terminal, checked: string[]): void {
+    for (const { id, asked } of approvals.openRequests()) {
+      if (asked.tier !== 'destructive' || checked.includes(id)) continue
+      const asking = sessions.shown(asked.sessionId)
+      if (asking?.tmuxTarget !== pane.id && !keysCanReach(sessions.shown(sessionId), asking))
+        continue
       throw new Refusal(
         'check_needed',
         "A destructive request is open, and a key could approve it. Confirm it's you first.",
       )
     }
-    return ids
   }
 
   return {
     'terminal.attach': async ({ sessionId }, caller) => {
-      const { pane } = sessions.require(sessionId).facts
-      if (!pane) throw new Refusal('not_offered', 'This session is not running inside tmux.')
-      const ended = sessions.list().find(({ id, state }) => id === sessionId && state === 'ended')
-      await seatOf(caller).attach(sessionId, pane, ended?.updatedAt)
+      const { facts, ended } = sessions.require(sessionId)
+      if (!facts.pane) throw new Refusal('not_offered', 'This session is not running inside tmux.')
+      const endedAt = ended ? sessions.shown(sessionId)?.updatedAt : undefined
+      await seatOf(caller).attach(sessionId, facts.pane, endedAt)
       return {}
     },
     'terminal.detach': ({ sessionId }, caller) => {
@@ -49,8 +46,9 @@ export function terminalRoutes({ sessions, approvals }: Needs): RouteFamily<'ter
 
     'terminal.control': ({ sessionId, checked }, caller) => {
       const terminal = seatOf(caller).require(sessionId)
-      for (const id of admit(sessionId, terminal, checked)) {
-        sessions.require(id).agent.yieldToKeyboard(id)
+      admit(sessionId, terminal, checked)
+      for (const { id, tmuxTarget } of sessions.list()) {
+        if (tmuxTarget === terminal.pane.id) sessions.require(id).agent.yieldToKeyboard(id)
       }
       terminal.takeControl()
       return {}
@@ -63,9 +61,8 @@ export function terminalRoutes({ sessions, approvals }: Needs): RouteFamily<'ter
       const terminal = seatOf(caller).find(sessionId)
       if (!terminal?.hasControl) throw readOnly()
       await terminal.send(input, () => {
-        for (const id of admit(sessionId, terminal, checked)) {
-          approvals.notePhoneKeys(id, caller.phone)
-        }
+        admit(sessionId, terminal, checked)
+        approvals.notePhoneKeys(terminal.pane.id, caller.phone)
       })
       return {}
     },

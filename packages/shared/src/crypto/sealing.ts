@@ -28,9 +28,10 @@ export function deriveKeys(
 function countNonces(): () => Uint8Array {
   const nonce = new Uint8Array(12)
   const view = new DataView(nonce.buffer)
-  let count = 0n
+  let count = 0
   return () => {
-    view.setBigUint64(4, count++, true)
+    view.setUint32(4, count, true)
+    view.setUint32(8, count++ / 2 ** 32, true)
     return nonce
   }
 }

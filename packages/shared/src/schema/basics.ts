@@ -17,3 +17,7 @@ export type Span = z.infer<typeof spanSchema>
 
 export const phoneRefSchema = z.object({ id: idSchema, name: z.string() })
 export type PhoneRef = z.infer<typeof phoneRefSchema>
+
+/** For what is parsed often. zod turns the schema into code when it is first used. */
+export const compiled = <Schema extends z.ZodMiniType>(schema: Schema) =>
+  z.lazy(() => z.compile(schema))

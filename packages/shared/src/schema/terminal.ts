@@ -1,5 +1,5 @@
 import * as z from 'zod/mini'
-import { countSchema, emptySchema, idSchema, sessionRefSchema } from './basics'
+import { compiled, countSchema, emptySchema, idSchema, sessionRefSchema } from './basics'
 import type { Session } from './session'
 
 export const MAX_TERMINAL_TEXT_LENGTH = 100_000
@@ -94,7 +94,7 @@ export const terminalCalls = {
   'terminal.control': { params: checkedSchema, result: emptySchema, lane: 'urgent', timely: true },
   'terminal.release': { params: sessionRefSchema, result: emptySchema, lane: 'urgent' },
   'terminal.keys': {
-    params: z.extend(checkedSchema, { input: inputSchema }),
+    params: compiled(z.extend(checkedSchema, { input: inputSchema })),
     result: emptySchema,
     lane: 'urgent',
     timely: true,
@@ -102,7 +102,7 @@ export const terminalCalls = {
 } as const
 
 export const terminalEvents = {
-  'terminal.data': { data: z.extend(frameSchema, sessionRefSchema.shape), lane: 'bulk' },
+  'terminal.data': { data: compiled(z.extend(frameSchema, sessionRefSchema.shape)), lane: 'bulk' },
   /** The pane has gone, or tmux has detached the helper. Attaching again tells which. */
   'terminal.closed': { data: sessionRefSchema, lane: 'bulk' },
 } as const

@@ -133,8 +133,9 @@ export class Approvals extends EventEmitter<{ opened: [Request]; changed: [Reque
     this.apply(request.id, { type: 'closed', closing, at, typist })
   }
 
-  notePhoneKeys(sessionId: string, phone: PhoneRef): void {
-    for (const { id } of this.openRequests(sessionId)) {
+  notePhoneKeys(paneId: string, phone: PhoneRef): void {
+    for (const { id, asked } of this.openById.values()) {
+      if (this.sessions.find(asked.sessionId)?.facts.pane?.id !== paneId) continue
       this.lastKeys.set(id, { phone, at: this.now() })
     }
   }

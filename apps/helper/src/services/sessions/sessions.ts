@@ -34,6 +34,11 @@ export class Sessions {
     return [...this.entries.values()].map(describe)
   }
 
+  shown(id: string): Session | undefined {
+    const entry = this.entries.get(id)
+    return entry && describe(entry)
+  }
+
   find(id: string): TrackedSession | undefined {
     return this.entries.get(id)
   }

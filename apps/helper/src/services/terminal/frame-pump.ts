@@ -1,5 +1,6 @@
 import type { TerminalFrame } from '@farnod/shared/schema'
-import type { Screen } from './screen'
+import { PlainEcho } from './plain-echo'
+import type { Screen, ScreenChange } from './screen'
 
 const FRAME_GAP_MS = 33
 const FLOOD_FRAME_GAP_MS = 100
@@ -27,9 +28,10 @@ export class FramePump {
   private promptReads = 0
   private outputSinceRead = 0
   private floodSince: number | null = null
+  private readonly echo = new PlainEcho()
 
   constructor(
-    private readonly screen: Pick<Screen, 'read'>,
+    private readonly screen: Screen,
     private readonly outlets: Outlets,
   ) {}
 
@@ -39,8 +41,14 @@ export class FramePump {
     this.pump()
   }
 
-  noteOutput(size: number): void {
-    this.outputSinceRead += size
+  noteOutput(output: string): void {
+    const echoed = this.echo.noteOutput(output)
+    const isAtRest = this.due === 'nothing' && !this.isReading && !this.isAhead
+    if (echoed && isAtRest && this.promptReads > 0) {
+      this.promptReads--
+      return this.send(this.screen.put(echoed))
+    }
+    this.outputSinceRead += output.length
     if (this.outputSinceRead > FLOOD_BYTES && this.floodSince === null) {
       this.floodSince = performance.now()
       this.outlets.setReports('pause')
@@ -65,9 +73,16 @@ export class FramePump {
     this.timer = undefined
   }
 
+  private get isAhead(): boolean {
+    return this.sent - this.acknowledged >= MAX_FRAMES_AHEAD
+  }
+
+  private send(change: ScreenChange): void {
+    this.outlets.send({ frame: ++this.sent, ...change })
+  }
+
   private pump(): void {
-    const isAhead = this.sent - this.acknowledged >= MAX_FRAMES_AHEAD
-    if (this.due === 'nothing' || this.isReading || this.timer || isAhead) return
+    if (this.due === 'nothing' || this.isReading || this.timer || this.isAhead) return
     const wait = this.readAt + this.gap() - performance.now()
     const read = () => void this.read().catch(this.outlets.onFailure)
     if (wait > 0) this.timer = setTimeout(read, wait)
@@ -91,10 +106,12 @@ export class FramePump {
     this.outputSinceRead = 0
 
     this.isReading = true
-    const { change, isSame } = await this.screen.read()
+    const { change, isSame, cursorRow } = await this.screen.read()
     this.isReading = false
+    // Output that came meanwhile may lie on either side of the read.
+    this.echo.noteRead(this.due === 'nothing' ? cursorRow : null)
 
-    if (mustSend || !isSame) this.outlets.send({ frame: ++this.sent, ...change })
+    if (mustSend || !isSame) this.send(change)
     if (isSame) this.endFlood()
     this.pump()
   }

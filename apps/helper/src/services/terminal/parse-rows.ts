@@ -24,6 +24,8 @@ const CARRIED_CODES = /\x1b\[[\d;:]*m|[\x0e\x0f]/g
 
 const palette = createColorPalette()
 
+export const drawsShapes = (line: string) => line.includes(SHIFT_OUT)
+
 function toColor(color: Color): TerminalColor {
   if (color.type === 'named') return namedColors.indexOf(color.name)
   const isThemed = color.type === 'table' && color.index < namedColors.length

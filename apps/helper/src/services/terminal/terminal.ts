@@ -7,9 +7,9 @@ import type { Pane } from '../tmux/pane'
 import { Burst } from './burst'
 import { CellWidths } from './cell-widths'
 import { FramePump } from './frame-pump'
+import { Keyboard } from './keyboard'
 import { Screen } from './screen'
 import { Scrollback } from './scrollback'
-import { sendInput } from './send-input'
 
 /** A screen can change with no output, as when tmux itself clears it. */
 const REREAD_MS = 1000
@@ -26,12 +26,14 @@ type Viewer = { onFrame(frame: TerminalFrame): void; onEnd(): void }
 export class Terminal {
   readonly scrollback: Scrollback
   private readonly tmux: ControlClient
+  private readonly keyboard: Keyboard
   private readonly pump: FramePump
   private readonly timers: NodeJS.Timeout[]
   private readonly mutedPanes = new Set<string>()
   private readonly burst = new Burst()
   private controlUntil = 0
-  private turn = Promise.resolve()
+  /** The end of the line, while inputs wait behind an Enter. */
+  private turn: Promise<void> | null = null
   private isClosed = false
 
   constructor(
@@ -40,10 +42,11 @@ export class Terminal {
     private readonly viewer: Viewer,
   ) {
     this.tmux = new ControlClient(pane.socket, tmuxSessionId, {
-      onOutput: (id, size) => (id === pane.id ? this.pump.noteOutput(size) : this.mute(id)),
+      onOutput: (id, output) => (id === pane.id ? this.pump.noteOutput(output) : this.mute(id)),
       onNotice: () => this.pump.request('read'),
       onExit: () => this.end(),
     })
+    this.keyboard = new Keyboard(this.tmux, pane.id)
     const widths = new CellWidths(this.tmux)
     this.scrollback = new Scrollback(this.tmux, pane.id, widths)
     this.pump = new FramePump(new Screen(this.tmux, pane.id, widths), {
@@ -84,12 +87,16 @@ export class Terminal {
 
   /** Inputs keep their order. `admit` runs at the last moment, and stops the input by throwing. */
   async send(input: TerminalInput, admit: () => void): Promise<void> {
-    if ('key' in input && input.key === 'Enter') this.turn = this.turn.then(() => this.burst.over)
-    await this.turn
+    const isEnter = 'key' in input && input.key === 'Enter'
+    if (isEnter || this.turn) {
+      const turn = Promise.resolve(this.turn).then(() => (isEnter ? this.burst.over : undefined))
+      await (this.turn = turn)
+      if (this.turn === turn) this.turn = null
+    }
     if (!this.hasControl) throw readOnly()
     admit()
     if ('text' in input && input.text.length > 1) this.burst.begin()
-    const sending = sendInput(this.tmux, this.pane.id, input)
+    const sending = this.keyboard.send(input)
     this.pump.noteKeys()
     await sending
     await delay(ECHO_LEAD_MS)

@@ -3,7 +3,8 @@ import type { Readable, Writable } from 'node:stream'
 import { Refusal } from '@farnod/shared/schema'
 
 type ControlListener = {
-  onOutput(paneId: string, size: number): void
+  /** Control characters and backslashes come as octal escapes. */
+  onOutput(paneId: string, output: string): void
   /** Any other news, such as a new layout or a closed window. */
   onNotice(): void
   onExit(): void
@@ -15,6 +16,8 @@ type Request = {
   resolve(blocks: string[][]): void
   reject(refusal: Refusal): void
 }
+
+const OUTPUT = '%output '
 
 export const paneClosed = () => new Refusal('closed', 'This tmux pane has closed.')
 
@@ -78,10 +81,11 @@ export class ControlClient {
       else block.lines.push(line)
     } else if (line.startsWith('%begin ')) {
       this.block = { guard: line.slice('%begin '.length), lines: [] }
+    } else if (line.startsWith(OUTPUT)) {
+      const idEnd = line.indexOf(' ', OUTPUT.length)
+      this.listener.onOutput(line.slice(OUTPUT.length, idEnd), line.slice(idEnd + 1))
     } else {
-      const paneId = /^%output (%\d+) /.exec(line)?.[1]
-      if (paneId) this.listener.onOutput(paneId, line.length)
-      else this.listener.onNotice()
+      this.listener.onNotice()
     }
   }
 

@@ -4,6 +4,8 @@ import type { ControlClient } from '../tmux/control-client'
 
 const MAX_TYPED_BYTES = 1000
 const PASTE_PIECE_BYTES = 4000
+/** Below it, plain text has only tabs and line ends. */
+const SPACE = 0x20
 
 /** By tmux's flags. It reports success with each, and a paste into a dead pane crashes 3.3. */
 const OBSTACLES: Record<string, string> = {
@@ -31,35 +33,48 @@ function fillBuffer(name: string, bytes: Buffer): string[] {
   })
 }
 
-/** Writes to tmux before it returns. Text travels as numbers, so none of it is read as a command. */
-export async function sendInput(
-  tmux: ControlClient,
-  paneId: string,
-  input: TerminalInput,
-): Promise<void> {
-  async function deliver(command: string, prepare: string[] = [], tidy: string[] = []) {
+/** Types into one pane. Text travels as numbers, so none of it is read as a command. */
+export class Keyboard {
+  private readonly unlessObstructed: string
+
+  constructor(
+    private readonly tmux: ControlClient,
+    private readonly paneId: string,
+  ) {
     const report = `display-message -p -t ${paneId} '${OBSTACLE}'`
-    const commands = [
-      // Copy mode would swallow keys, and strip a paste of its brackets.
-      `copy-mode -q -t ${paneId}`,
-      ...prepare,
-      `if-shell -F -t ${paneId} '${OBSTACLE}' ${JSON.stringify(report)} ${JSON.stringify(command)}`,
-      ...tidy,
-    ]
-    const [obstacle = ''] = (await tmux.run(commands, commands.length + 1)).flat()
-    const reason = OBSTACLES[obstacle]
-    if (reason) throw new Refusal('unavailable', reason)
+    this.unlessObstructed = `if-shell -F -t ${paneId} '${OBSTACLE}' { ${report} }`
   }
 
-  if ('key' in input) return deliver(`send-keys -t ${paneId} '${input.key}'`)
-  const text = toPlainText(input.text)
-  const bytes = Buffer.from(text)
-  if (bytes.length > MAX_TYPED_BYTES || /[\n\t]/.test(text)) {
+  /** Writes to tmux before it returns. */
+  async send(input: TerminalInput): Promise<void> {
+    if ('key' in input) return this.deliver(`send-keys -t ${this.paneId} '${input.key}'`)
+    const bytes = Buffer.from(toPlainText(input.text))
+    if (bytes.length > MAX_TYPED_BYTES) return this.paste(bytes)
+    let numbers = ''
+    for (const byte of bytes) {
+      if (byte < SPACE) return this.paste(bytes)
+      numbers += ` ${byte.toString(16)}`
+    }
+    if (numbers) return this.deliver(`send-keys -t ${this.paneId} -H${numbers}`)
+  }
+
+  private paste(bytes: Buffer): Promise<void> {
     const name = `farnod-${randomUUID()}`
-    await deliver(`paste-buffer -p -b ${name} -t ${paneId}`, fillBuffer(name, bytes), [
+    return this.deliver(`paste-buffer -p -b ${name} -t ${this.paneId}`, fillBuffer(name, bytes), [
       `delete-buffer -b ${name}`,
     ])
-  } else if (text) {
-    await deliver(`send-keys -t ${paneId} -H${bytes.toString('hex').replace(/../g, ' $&')}`)
+  }
+
+  private async deliver(command: string, prepare: string[] = [], tidy: string[] = []) {
+    const commands = [
+      // Copy mode would swallow keys, and strip a paste of its brackets.
+      `copy-mode -q -t ${this.paneId}`,
+      ...prepare,
+      `${this.unlessObstructed} { ${command} }`,
+      ...tidy,
+    ]
+    const [obstacle = ''] = (await this.tmux.run(commands, commands.length + 1)).flat()
+    const reason = OBSTACLES[obstacle]
+    if (reason) throw new Refusal('unavailable', reason)
   }
 }
