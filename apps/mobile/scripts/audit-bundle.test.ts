@@ -16,6 +16,7 @@ test.each([
   ['Object.groupBy', 'Object.groupBy([], String)'],
   ['crypto.randomUUID', 'globalThis.crypto?.randomUUID()'],
   ['Intl.Segmenter', 'new Intl.Segmenter()'],
+  ['Symbol.dispose', 'module[Symbol.dispose]()'],
   ['.toSorted()', 'exports.order = (rows) => rows?.toSorted()'],
 ])('catches %s in phone and shared source', (name, code) => {
   expect(audit('./src/stores/a.ts', code)).toEqual([

@@ -30,9 +30,10 @@ const ELSEWHERE = Object.keys({ ...globals.builtin, ...globals.browser, ...globa
 const ABSENT_MEMBERS = words(`
   AbortSignal.abort AbortSignal.any AbortSignal.timeout Array.fromAsync Error.isError
   Intl.DisplayNames Intl.DurationFormat Intl.ListFormat Intl.Locale Intl.PluralRules
-  Intl.RelativeTimeFormat Intl.Segmenter Map.groupBy Math.sumPrecise Object.groupBy Promise.try
-  RegExp.escape URL.canParse URL.parse Uint8Array.fromBase64 Uint8Array.fromHex crypto.randomUUID
-  crypto.subtle navigator.clipboard navigator.language navigator.onLine
+  Intl.RelativeTimeFormat Intl.Segmenter Intl.supportedValuesOf Map.groupBy Math.sumPrecise
+  Object.groupBy Promise.try RegExp.escape Symbol.asyncDispose Symbol.dispose URL.canParse URL.parse
+  Uint8Array.fromBase64 Uint8Array.fromHex crypto.randomUUID crypto.subtle navigator.clipboard
+  navigator.language navigator.onLine
   .getOrInsert() .getOrInsertComputed() .isDisjointFrom() .isSubsetOf() .isSupersetOf()
   .isWellFormed() .symmetricDifference() .throwIfAborted() .toBase64() .toSorted() .toWellFormed()
 `)
