@@ -27,10 +27,32 @@ export async function startHelper(
   const phones = openPhones(settings.stateFolder, now)
   const identity = loadIdentity(settings.stateFolder)
 
-  let link: Link | undefined
-  const services = createServices(settings, (name, data) => link?.broadcast(name, data), now)
+  const services = createServices(settings, (name, data) => link.broadcast(name, data), now)
   const agents = agentFactories.map((createAgent) => hostAgent(createAgent, services))
-  const closeAgents = () => Promise.allSettled(agents.map((agent) => agent.close()))
+
+  const link: Link = await startLink({
+    settings,
+    identity,
+    phones,
+    now,
+    makeCode,
+    advertise,
+    facts: {
+      version: HELPER_VERSION,
+      name: computerName,
+      os: process.platform === 'darwin' ? 'macos' : 'linux',
+    },
+    fleet: services.fleet,
+    ready: () => ready,
+    routes: {
+      'sessions.list': services.fleet,
+      ...approvalRoutes(services),
+      ...turnRoutes(services),
+      ...timelineRoutes(services),
+      ...diffRoutes(services),
+      ...terminalRoutes(services),
+    },
+  })
 
   const startProblems: string[] = []
   const discovery = Promise.all(
@@ -44,38 +66,11 @@ export async function startHelper(
     ),
   ).then(() => endVanishedSessions(services))
   // A phone's first snapshot should hold the running sessions, but a stuck agent mustn't hold it up.
-  await Promise.race([discovery, delay(DISCOVERY_WAIT_MS, null, { ref: false })])
-
-  try {
-    link = await startLink({
-      settings,
-      identity,
-      phones,
-      now,
-      makeCode,
-      advertise,
-      facts: {
-        version: HELPER_VERSION,
-        name: computerName,
-        os: process.platform === 'darwin' ? 'macos' : 'linux',
-      },
-      fleet: services.fleet,
-      routes: {
-        'sessions.list': services.fleet,
-        ...approvalRoutes(services),
-        ...turnRoutes(services),
-        ...timelineRoutes(services),
-        ...diffRoutes(services),
-        ...terminalRoutes(services),
-      },
-    })
-  } catch (error) {
-    await closeAgents()
-    throw error
-  }
+  const ready = Promise.race([discovery, delay(DISCOVERY_WAIT_MS, undefined, { ref: false })])
 
   return {
     link,
+    ready,
     phones,
     now,
     fleet: services.fleet,
@@ -86,7 +81,7 @@ export async function startHelper(
     ],
     async close(): Promise<void> {
       await link.close()
-      await closeAgents()
+      await Promise.allSettled(agents.map((agent) => agent.close()))
     },
   }
 }

@@ -2,6 +2,7 @@ import { networkInterfaces } from 'node:os'
 import { createIdentity } from '@farnod/shared/crypto'
 import { describe, expect, test, vi } from 'vitest'
 import { openPhones } from '../../../apps/helper/src/storage/phones'
+import { aSession } from '../../../dev/fake-link/samples'
 import { connectAt, opener, startLocalLink, takeOverTimers } from './local-link'
 import { deadAddress, openRawSocket, startGoBetween } from './sockets'
 
@@ -32,6 +33,21 @@ test("the fleet answers the phone's first frame, and no event after it is lost",
   await phone.call('hello', {})
   expect(phone.events).toEqual([{ name: 'session.removed', data: { sessionId: 'early' } }])
   expect(helper.connectedPhoneIds()).toEqual([phone.snapshot.hello.phoneId])
+})
+
+test('a phone that dials while the helper still looks for sessions gets them all', async () => {
+  const sessions = []
+  const ready = vi.fn(async () => {})
+  const helper = await startLocalLink({ ready, fleet: () => ({ sessions, approvals: [] }) })
+  const credentials = await helper.pair()
+  let endSearch
+  ready.mockImplementation(() => new Promise((resolve) => (endSearch = resolve)))
+
+  const dialling = helper.connect(credentials)
+  await vi.waitUntil(() => endSearch)
+  sessions.push(aSession({ id: 'found-late' }))
+  endSearch()
+  expect((await dialling).snapshot.fleet.sessions).toEqual(sessions)
 })
 
 test('events that come before the app listens are kept for it', async () => {

@@ -56,6 +56,7 @@ export async function startLocalLink({ routes, ...options }: Options = {}) {
     advertise: (listening) => listening,
     facts: { version: '1.0.0', name: 'Studio', os: 'linux' },
     fleet: () => ({ sessions: [], approvals: [] }),
+    ready: async () => {},
     routes: {
       'turn.stop'({ sessionId }) {
         stopped.push(sessionId)

@@ -65,7 +65,7 @@ function parseLine(line: string): z.infer<typeof lineSchema> | string {
 function toJsonLine(value: unknown): string {
   const escape = (character: string) =>
     `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`
-  return `${JSON.stringify(value).replace(/[^ -~“”…]/g, escape)}\n`
+  return `${JSON.stringify(value).replace(/[^ -~\u201c\u201d\u2026]/g, escape)}\n`
 }
 
 async function explainLines(rate: Rate): Promise<void> {

@@ -16,12 +16,15 @@ export function startCommand(surroundings: Surroundings): Command {
     .action(async ({ foreground }: { foreground?: true }) => {
       const settings = readSettings()
       if (!foreground) return say(...(await ensureRunning(settings)))
-      const { link, problems } = await serveInThisProcess(settings, surroundings)
+      const { link, ready, problems } = await serveInThisProcess(settings, surroundings)
       // Only now: a start that fails must not turn the plugin away from a helper that runs.
       const pluginNews = placePlugin(settings)
-      const news = [`The helper is listening on port ${link.port}.`, ...problems(), ...pluginNews]
+      const listening = `The helper is listening on port ${link.port}.`
+      say(listening)
+      await ready
+      const news = [...problems(), ...pluginNews]
       say(...news.map(asText))
-      reportToStarter({ news })
+      reportToStarter({ news: [listening, ...news] })
     })
 }
 

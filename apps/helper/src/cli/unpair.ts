@@ -30,7 +30,7 @@ export function unpairCommand({ now }: Surroundings): Command {
 
 function findPhone(phones: PhoneRef[], typed: string): PhoneRef {
   // Phones put a curly apostrophe in their names, and keyboards type a straight one.
-  const fold = (text: string) => text.trim().replace(/\s+/g, ' ').replace(/’/g, "'").toLowerCase()
+  const fold = (text: string) => text.trim().replace(/\s+/g, ' ').replaceAll('’', "'").toLowerCase()
   const wanted = fold(typed)
   const byId = phones.filter(({ id }) => wanted.length >= MIN_ID_LENGTH && id.startsWith(wanted))
   const matches = byId.length > 0 ? byId : phones.filter(({ name }) => fold(name) === wanted)

@@ -24,6 +24,8 @@ export type LinkOptions = {
   advertise: (listening: Address[]) => Address[]
   facts: Pick<Hello, 'version' | 'name' | 'os'>
   fleet: () => Fleet
+  /** Resolves once the fleet is whole. A phone that dials sooner waits, and needn't dial again. */
+  ready: () => Promise<void>
   routes: Omit<Routes, 'hello' | 'phone.unpair'>
 }
 
@@ -120,7 +122,7 @@ export async function startLink(options: LinkOptions): Promise<Link> {
     return { invitation, ...desk.open(code) }
   }
 
-  const server = await startServer(options.settings, (peer) =>
+  const server = await startServer(options.settings, options.ready, (peer) =>
     peer.read((frame) => greet(peer, frame)),
   )
 

@@ -79,7 +79,11 @@ function createPeer(webSocket: WebSocket, socket: Duplex, onTrusted: () => void)
 }
 
 /** With no host, Node listens on IPv6 and IPv4, or on IPv4 alone where IPv6 is off. */
-export async function startServer(place: Place, onPeer: (peer: Peer) => void) {
+export async function startServer(
+  place: Place,
+  ready: () => Promise<void>,
+  onPeer: (peer: Peer) => void,
+) {
   const lobby = createLobby()
   // Pongs would pile up for a peer that pings and never reads.
   const webSockets = new WebSocketServer({
@@ -92,11 +96,13 @@ export async function startServer(place: Place, onPeer: (peer: Peer) => void) {
     response.end('This is a Farnod helper. Pair with it from the app.\n')
   })
   server.on('connection', (socket) => lobby.enter(socket, socket.remoteAddress ?? ''))
-  server.on('upgrade', (request, socket, head) =>
+  server.on('upgrade', async (request, socket, head) => {
+    socket.on('error', () => socket.destroy())
+    await ready()
     webSockets.handleUpgrade(request, socket, head, (webSocket) =>
       onPeer(createPeer(webSocket, socket, () => lobby.leave(socket))),
-    ),
-  )
+    )
+  })
 
   try {
     await once(server.listen({ port: place.port, host: place.host ?? undefined }), 'listening')

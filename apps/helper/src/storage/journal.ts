@@ -1,5 +1,6 @@
 import { readdirSync, rm } from 'node:fs'
 import { join } from 'node:path'
+import { compiled } from '@farnod/shared/schema'
 import * as z from 'zod/mini'
 import { digest } from '../digest'
 import { log, logFault } from '../log'
@@ -24,11 +25,13 @@ export class Journal<Entry extends { id: string }> {
     private readonly isSettled: (entry: Entry) => boolean,
   ) {
     ensurePrivateFolder(folder)
-    const fileSchema = z.object({
-      version: z.literal(FORMAT_VERSION),
-      sequence: z.number(),
-      entry: entrySchema,
-    })
+    const fileSchema = compiled(
+      z.object({
+        version: z.literal(FORMAT_VERSION),
+        sequence: z.number(),
+        entry: entrySchema,
+      }),
+    )
     const files = readdirSync(folder)
       .filter((name) => name.endsWith('.json'))
       .flatMap((name) => {

@@ -26,6 +26,12 @@ export function badgeKeyOf(secretKey: string): string {
   return bytesToHex(hmac(sha256, hexToBytes(secretKey), utf8ToBytes('farnod badge')))
 }
 
+/** The library's `keygen` first builds a table, which costs more than ten such multiplications. */
+function makeShare() {
+  const secretKey = x25519.utils.randomSecretKey()
+  return { secretKey, publicKey: x25519.scalarMult(secretKey, x25519.GuBytes) }
+}
+
 function connectStatement(helperKey: string, badge: Uint8Array, share: Uint8Array) {
   const fingerprint = hexToBytes(fingerprintOf(helperKey))
   return ['farnod connect', Uint8Array.of(PROTOCOL_VERSION), fingerprint, badge, share]
@@ -37,7 +43,7 @@ export function readConnect({ body }: Greeting) {
 
 /** The phone's side. */
 export function startConnecting(secretKey: string, helperKey: string) {
-  const fresh = x25519.keygen()
+  const fresh = makeShare()
   const badge = makeBadge(badgeKeyOf(secretKey), fresh.publicKey)
   const signature = sign(secretKey, connectStatement(helperKey, badge, fresh.publicKey))
   const request = writeGreeting('connect', badge, fresh.publicKey, signature)
@@ -63,7 +69,7 @@ export function acceptConnecting(helper: Identity, phone: PhoneKeys, request: Gr
   if (!isSignedBy(phone.publicKey, connectStatement(helper.publicKey, badge, share), signature)) {
     throw new Error('The phone did not sign the request')
   }
-  const fresh = x25519.keygen()
+  const fresh = makeShare()
   const secret = x25519.getSharedSecret(fresh.secretKey, share)
   const proof = sign(helper.secretKey, [ACCEPT, request.frame, fresh.publicKey])
   const reply = writeGreeting('accept', fresh.publicKey, proof)

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util'
 import { Refusal, type Capability, type Emit, type Session } from '@farnod/shared/schema'
 import { shorten } from '@farnod/shared/text'
 import type { Agent, AgentSession } from '../agents/agent'
-import { paneExists } from '../tmux/pane'
+import { describePane } from '../tmux/pane'
 import { findRepository, type Repository } from './repository'
 
 type TrackedSession = Repository & { facts: AgentSession; agent: Agent; ended: boolean }
@@ -95,7 +95,7 @@ export class Sessions {
       ({ facts, ended }) =>
         isDeepStrictEqual(facts.pane, pane) && (!ended || facts.startedAt > startedAt),
     )
-    const useful = pane !== null && !superseded && (await paneExists(pane))
+    const useful = pane !== null && !superseded && (await describePane(pane))
     if (!useful && this.entries.get(id) === entry) this.remove(id)
   }
 

@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process'
 import { promisify } from 'node:util'
+import { coalesce } from '../../coalesce'
 
 /** A pane id such as `%2` means something only together with its server's socket. */
 export type Pane = { socket: string; id: string }
@@ -13,19 +14,42 @@ export async function runTmux(socket: string, args: string[]): Promise<string> {
   return stdout
 }
 
+type PaneFacts = {
+  id: string
+  sessionId: string
+  pid: number
+  tty: string
+  serverStartedAt: number
+}
+
+async function readPanes(socket: string): Promise<PaneFacts[]> {
+  const format = '#{pane_id} #{session_id} #{pane_pid} #{pane_tty} #{start_time}'
+  const listing = await runTmux(socket, ['list-panes', '-a', '-F', format]).catch(() => '')
+  return (listing.match(/.+/g) ?? []).map((line) => {
+    const [id = '', sessionId = '', pid, tty = '', began] = line.split(' ')
+    return { id, sessionId, pid: Number(pid), tty, serverStartedAt: Number(began) * 1000 }
+  })
+}
+
+const listers = new Map<string, () => Promise<PaneFacts[]>>()
+
+/** None for a server that is gone or hangs. Sessions that ask together share one tmux process. */
+export function listPanes(socket: string): Promise<PaneFacts[]> {
+  const list = listers.get(socket) ?? coalesce(() => readPanes(socket))
+  listers.set(socket, list)
+  return list()
+}
+
+/** Undefined for a pane that is gone. */
+export async function describePane({ socket, id }: Pane): Promise<PaneFacts | undefined> {
+  return (await listPanes(socket)).find((pane) => pane.id === id)
+}
+
 /**
  * The id of a tmux session that shows the pane, or null when the pane is gone. A server that began
  * after `knownAt` has the same pane ids for other panes.
  */
 export async function findPaneSession(pane: Pane, knownAt = Infinity): Promise<string | null> {
-  const question = ['list-panes', '-a', '-F', '#{session_id} #{pane_id} #{start_time}']
-  const panes = await runTmux(pane.socket, question).catch(() => '')
-  const rows = panes.split('\n').map((line) => line.split(' '))
-  return (
-    rows.find(([, id, began]) => id === pane.id && Number(began) * 1000 <= knownAt)?.[0] ?? null
-  )
-}
-
-export async function paneExists(pane: Pane): Promise<boolean> {
-  return (await findPaneSession(pane)) !== null
+  const found = await describePane(pane)
+  return found && found.serverStartedAt <= knownAt ? found.sessionId : null
 }

@@ -1,6 +1,7 @@
 import { execFile, spawnSync } from 'node:child_process'
 import { promisify } from 'node:util'
-import { runTmux, type Pane } from '../../tmux/pane'
+import { coalesce } from '../../../coalesce'
+import { describePane, type Pane } from '../../tmux/pane'
 import { readSmallFile } from './files'
 import type { Status } from './status'
 
@@ -33,19 +34,21 @@ export function hasPassedOnItsId({ pid, procStart, startedAt }: Process): boolea
   return Date.parse(`${stdout} UTC`) > startedAt + 1000
 }
 
+const readParents = coalesce(async () => {
+  const listing = promisify(execFile)('ps', ['-A', '-o', 'pid=', '-o', 'ppid='])
+  const rows = (await listing.catch(() => null))?.stdout.matchAll(/(\d+) +(\d+)/g) ?? []
+  return new Map([...rows].map(([, child, parent]) => [Number(child), Number(parent)]))
+})
+
 /**
  * An editor that was opened from a pane hands that pane's variables on to its own terminals, whose
  * keys tmux never sees. False also when tmux or ps can't tell.
  */
 export async function runsOutside(pane: Pane, pid: number): Promise<boolean> {
-  const [panePid, table] = await Promise.all([
-    runTmux(pane.socket, ['display-message', '-p', '-t', pane.id, '#{pane_pid}']),
-    promisify(execFile)('ps', ['-A', '-o', 'pid=', '-o', 'ppid=']).then(({ stdout }) => stdout),
-  ]).catch(() => [])
-  const rows = [...(table ?? '').matchAll(/(\d+) +(\d+)/g)]
-  const parents = new Map(rows.map(([, child, parent]) => [Number(child), Number(parent)]))
+  const [found, parents] = await Promise.all([describePane(pane), readParents()])
+  if (!found) return false
   for (let id: number | undefined = pid; id; id = parents.get(id)) {
-    if (id === Number(panePid)) return false
+    if (id === found.pid) return false
   }
   return parents.has(pid)
 }

@@ -1,6 +1,6 @@
 type SedEffects = { runs: boolean; unreadable: boolean; writes: string[]; reads: string[] }
 
-const FILLER = /[\s;{}!,$~+\d\ue000\ue001…IM]/
+const FILLER = /[\s;{}!,$~+\d\ue000\ue001\u2026IM]/
 const BRACKETS = /^\[\^?\]?(?:\[:\w+:\]|(?!\[:\w+:\])[^\]])*\]/
 const PLAIN_COMMANDS = 'dDgGhHnNpPxz=lqQFv'
 

@@ -15,7 +15,7 @@ const REDIRECTS = wordSet(`PATH LD_LIBRARY_PATH DYLD_LIBRARY_PATH NODE_OPTIONS P
   PYTHONSTARTUP GIT_CONFIG GIT_CONFIG_GLOBAL GIT_CONFIG_SYSTEM RIPGREP_CONFIG_PATH TAR_OPTIONS
   XDG_CONFIG_HOME HOME CDPATH SHELLOPTS PS4 MANOPT LESS GIT_TRACE GIT_TRACE2`)
 
-const NUMBER_OR_FILE = /^[\d…]*$|^(\w[\w-]*)?[./][\w./-]*$|^(true|false)$/
+const NUMBER_OR_FILE = /^[\d\u2026]*$|^(\w[\w-]*)?[./][\w./-]*$|^(true|false)$/
 
 /** Through a loop or a function, a second value can reach a use that was rated with the first. */
 function checkReassignment(name: string, value: Arg, scope: Scope): void {

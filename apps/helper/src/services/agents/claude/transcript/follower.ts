@@ -1,4 +1,5 @@
 import { basename, dirname } from 'node:path'
+import { coalesce } from '../../../../coalesce'
 import { logFault } from '../../../../log'
 import type { AgentItem } from '../../agent'
 import { statOf, watchFolder } from '../files'
@@ -23,10 +24,12 @@ export class Follower {
   calls = new Calls()
   /** Everything before this offset has been reported. */
   end = 0
+  /** Resolves once all that has been written so far is reported. */
+  readonly catchUp = coalesce(() =>
+    this.read().catch((error) => logFault('reading a Claude Code transcript', error)),
+  )
 
   private recalled = false
-  private reading: Promise<void> = Promise.resolve()
-  private queued = false
   private readonly unwatch: () => void
 
   /** The past is read at least as far back as the time `since`. */
@@ -40,19 +43,6 @@ export class Follower {
       if (name === null || name === basename(path)) void this.catchUp()
     })
     void this.catchUp()
-  }
-
-  /** Resolves once all that has been written so far is reported. */
-  catchUp(): Promise<void> {
-    if (this.queued) return this.reading
-    this.queued = true
-    this.reading = this.reading
-      .then(() => {
-        this.queued = false
-        return this.read()
-      })
-      .catch((error) => logFault('reading a Claude Code transcript', error))
-    return this.reading
   }
 
   stop(): void {

@@ -1,3 +1,4 @@
+import { compiled } from '@farnod/shared/schema'
 import * as z from 'zod/mini'
 import { parseJson } from '../files'
 import { toolInputSchema } from '../tools'
@@ -22,27 +23,29 @@ const blockSchema = z.object({
 })
 export type Block = z.infer<typeof blockSchema>
 
-const recordSchema = z.object({
-  type: z.string(),
-  subtype: text,
-  timestamp: text,
-  cwd: text,
-  message: lenient(z.object({ content: z.union([z.array(blockSchema), z.string()]) })),
-  content: text,
-  origin: originSchema,
-  isMeta: flag,
-  isCompactSummary: flag,
-  isApiErrorMessage: flag,
-  attachment: lenient(
-    z.object({ type: z.string(), prompt: lenient(plainContentSchema), origin: originSchema }),
-  ),
-  toolUseId: text,
-  permissionDecision: lenient(z.object({ decision: text, source: text, reasonCode: text })),
-  toolDenialKind: text,
-  toolDenialByPerson: flag,
-  toolCallEnded: text,
-  aiTitle: text,
-})
+const recordSchema = compiled(
+  z.object({
+    type: z.string(),
+    subtype: text,
+    timestamp: text,
+    cwd: text,
+    message: lenient(z.object({ content: z.union([z.array(blockSchema), z.string()]) })),
+    content: text,
+    origin: originSchema,
+    isMeta: flag,
+    isCompactSummary: flag,
+    isApiErrorMessage: flag,
+    attachment: lenient(
+      z.object({ type: z.string(), prompt: lenient(plainContentSchema), origin: originSchema }),
+    ),
+    toolUseId: text,
+    permissionDecision: lenient(z.object({ decision: text, source: text, reasonCode: text })),
+    toolDenialKind: text,
+    toolDenialByPerson: flag,
+    toolCallEnded: text,
+    aiTitle: text,
+  }),
+)
 export type TranscriptRecord = z.infer<typeof recordSchema>
 
 // These repeat earlier messages and make up most of a transcript's bytes.

@@ -47,7 +47,7 @@ export class Presence {
   /** So does a thread that stays loaded: Codex keeps naming the first TUI when a second joins. */
   expectUnloading(thread: Thread): void {
     const seat = this.seats.get(thread)
-    if (!seat) return
+    if (!seat || thread.status === 'unloaded') return clearTimeout(seat?.doubt)
     seat.doubt ??= setTimeout(() => {
       seat.held = true
       if (this.threads.get(thread.id) === thread) this.onChange(thread)

@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises'
 import { userInfo } from 'node:os'
 import { join } from 'node:path'
-import { runTmux, type Pane } from '../../../tmux/pane'
+import { listPanes, type Pane } from '../../../tmux/pane'
 
 async function tmuxSockets({ TMUX, TMUX_TMPDIR }: NodeJS.ProcessEnv): Promise<string[]> {
   const folder = join(TMUX_TMPDIR || '/tmp', `tmux-${userInfo().uid}`)
@@ -14,10 +14,9 @@ async function tmuxSockets({ TMUX, TMUX_TMPDIR }: NodeJS.ProcessEnv): Promise<st
 /** The pane with this terminal, on any of the user's tmux servers. One that hangs delays no other. */
 export async function findPane(tty: string, env = process.env): Promise<Pane | null> {
   const searches = (await tmuxSockets(env)).map(async (socket) => {
-    const panes = await runTmux(socket, ['list-panes', '-a', '-F', '#{pane_tty} #{pane_id}'])
-    const line = panes.split('\n').find((pane) => pane.startsWith(`${tty} `))
-    if (!line) throw new Error('No pane of this server has the terminal')
-    return { socket, id: line.slice(tty.length + 1) }
+    const pane = (await listPanes(socket)).find((listed) => listed.tty === tty)
+    if (!pane) throw new Error('No pane of this server has the terminal')
+    return { socket, id: pane.id }
   })
   return Promise.any(searches).catch(() => null)
 }

@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process'
 import { readdir, readFile, readlink } from 'node:fs/promises'
 import { promisify } from 'node:util'
+import { coalesce } from '../../../../coalesce'
 
 const LSOF_TIMEOUT_MS = 5000
 const LISTENING = '0A'
@@ -8,18 +9,20 @@ const LISTENING = '0A'
 const readOrEmpty = (path: string) => readFile(path, 'utf8').catch(() => '')
 const linkOrEmpty = (path: string) => readlink(path).catch(() => '')
 
-async function listeningSockets(port: number): Promise<string[]> {
-  const suffix = `:${port.toString(16).toUpperCase().padStart(4, '0')}`
-  return (await readOrEmpty('/proc/net/tcp'))
+/** The port of each listening socket, by the name that a process's descriptor gives it. */
+async function listeningPorts(): Promise<Map<string, number>> {
+  const rows = (await readOrEmpty('/proc/net/tcp'))
     .split('\n')
     .map((line) => line.trim().split(/\s+/))
-    .filter(([, local, , state]) => local?.endsWith(suffix) && state === LISTENING)
-    .map((columns) => `socket:[${columns[9]}]`)
+    .filter(([, , , state]) => state === LISTENING)
+  const portOf = (address = '') => Number.parseInt(address.slice(-4), 16)
+  return new Map(rows.map((columns) => [`socket:[${columns[9]}]`, portOf(columns[1])]))
 }
 
-async function ttyFromProc(port: number): Promise<string | null> {
-  const sockets = await listeningSockets(port)
-  if (sockets.length === 0) return null
+/** It crosses every process that has a terminal, so sessions that ask together share it. */
+const ttysFromProc = coalesce(async () => {
+  const ports = await listeningPorts()
+  const ttys = new Map<number, string>()
   const pids = (await readdir('/proc')).filter((name) => /^\d+$/.test(name))
   const inputs = await Promise.all(pids.map((pid) => linkOrEmpty(`/proc/${pid}/fd/0`)))
   for (const [index, tty] of inputs.entries()) {
@@ -27,10 +30,12 @@ async function ttyFromProc(port: number): Promise<string | null> {
     const folder = `/proc/${pids[index]}/fd`
     const descriptors = await readdir(folder).catch(() => [])
     const files = await Promise.all(descriptors.map((name) => linkOrEmpty(`${folder}/${name}`)))
-    if (files.some((file) => sockets.includes(file))) return tty
+    for (const port of files.flatMap((file) => ports.get(file) ?? [])) {
+      if (!ttys.has(port)) ttys.set(port, tty)
+    }
   }
-  return null
-}
+  return ttys
+})
 
 /** macOS ships lsof in a folder that a service's PATH may lack. */
 export async function ttyFromLsof(port: number, lsof = '/usr/sbin/lsof'): Promise<string | null> {
@@ -45,6 +50,8 @@ export async function ttyFromLsof(port: number, lsof = '/usr/sbin/lsof'): Promis
 }
 
 /** The terminal of the process that listens on a port. */
-export function listenerTty(port: number): Promise<string | null> {
-  return process.platform === 'darwin' ? ttyFromLsof(port) : ttyFromProc(port)
+export async function listenerTty(port: number): Promise<string | null> {
+  return process.platform === 'darwin'
+    ? ttyFromLsof(port)
+    : ((await ttysFromProc()).get(port) ?? null)
 }
