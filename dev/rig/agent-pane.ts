@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import type { Pane } from './pane'
+import { waitUntil } from './wait'
 
 export type AgentPane = Pane & {
   /** Submits a prompt at the keyboard. */
@@ -15,6 +16,7 @@ export type AgentPane = Pane & {
 
 /** Claude Code ignores an Enter that comes right after its dialog, and shows no sign of it. */
 const READING_TIME_MS = 300
+const PRESS_AGAIN_MS = 2000
 
 const choice = (number: number) => new RegExp(`^\\s*[❯›] ${number}\\. `, 'm')
 const dialog = /^\s*[❯›] 1\. (Yes|Allow)/m
@@ -22,15 +24,26 @@ const dialog = /^\s*[❯›] 1\. (Yes|Allow)/m
 export const showsDialog = (screen: string) => dialog.test(screen)
 
 export function asAgentPane(pane: Pane): AgentPane {
-  async function readDialog() {
-    await pane.waitFor(dialog)
-    // A cursor that moves proves that the agent takes keys, however busy the machine is.
-    await pane.press('Down')
-    await pane.waitFor(choice(2))
-    await pane.press('Up')
-    await pane.waitFor(choice(1))
-    await sleep(READING_TIME_MS)
+  /** A Codex that nobody has typed in yet drops the keys that come just after it draws a dialog. */
+  async function pressUntil(key: string, pattern: RegExp) {
+    let pressedAt = -Infinity
+    await waitUntil(async () => {
+      if (pattern.test(await pane.screen())) return true
+      if (Date.now() - pressedAt < PRESS_AGAIN_MS) return false
+      await pane.press(key)
+      pressedAt = Date.now()
+      return false
+    }, `${key} to move the dialog's cursor to ${pattern}`)
   }
+
+  /** A cursor that moves proves that the agent takes keys, however busy the machine is. */
+  async function tryKeys() {
+    await pane.waitFor(dialog)
+    await pressUntil('Down', choice(2))
+    await pressUntil('Up', choice(1))
+  }
+
+  const readDialog = () => tryKeys().then(() => sleep(READING_TIME_MS))
 
   return {
     ...pane,
@@ -43,7 +56,7 @@ export function asAgentPane(pane: Pane): AgentPane {
     waitForNoDialog: () => pane.waitForGone(dialog),
     readDialog,
     async answer(reply) {
-      await (reply === 'yes' ? readDialog() : pane.waitFor(dialog))
+      await (reply === 'yes' ? readDialog() : tryKeys())
       await pane.press(reply === 'yes' ? 'Enter' : 'Escape')
     },
   }

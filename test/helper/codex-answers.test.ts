@@ -42,7 +42,7 @@ test.each([
   ['Escape', { write: 'refused', content: 'text' }],
 ])('%s at the keyboard denies %j', async (key, call) => {
   const request = await desk.raise(call)
-  await desk.pane.waitForDialog()
+  await desk.pane.readDialog()
   await desk.pane.press(key)
   await desk.rest()
   expect(desk.stateOf(request)).toMatchObject({ status: 'answered_keyboard', outcome: 'deny' })
