@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { useOpenRequests } from '../../hooks/use-requests'
 import type { SessionIds } from '../../services/session-key'
 import { Button } from '../ui'
+import { askedCalls } from './asked-calls'
 import { LinkSheet } from './LinkSheet'
 import { toRows, type Row } from './rows'
 import { TimelineEnd } from './TimelineEnd'
@@ -23,7 +24,8 @@ const kindOf = (row: Row) => row.kind
 
 export function TimelineList({ machineId, sessionId }: SessionIds) {
   const ids = useMemo(() => ({ machineId, sessionId }), [machineId, sessionId])
-  const [firstRequest] = useOpenRequests(machineId, sessionId)
+  const requests = useOpenRequests(machineId, sessionId)
+  const [firstRequest] = requests
   const following = useFollowing(firstRequest?.id)
   const timeline = useTimeline(ids, following)
   const { stay, noteNewRows } = following
@@ -31,7 +33,10 @@ export function TimelineList({ machineId, sessionId }: SessionIds) {
   const [openRuns, setOpenRuns] = useState<ReadonlySet<string>>(new Set())
   const [openCallId, setOpenCallId] = useState<string | null>(null)
   const [openLink, setOpenLink] = useState<string | null>(null)
-  const rows = useMemo(() => toRows(items ?? [], seams ?? [], openRuns), [items, seams, openRuns])
+  const rows = useMemo(
+    () => (items ? toRows(items, seams ?? [], openRuns, askedCalls(items, requests)) : []),
+    [items, seams, openRuns, requests],
+  )
   useEffect(noteNewRows, [noteNewRows, rows])
   // Settled once: a list that is told this later leaps to its end, under its reader too.
   const [startsAtEnd, setStartsAtEnd] = useState<boolean>()

@@ -18,7 +18,7 @@ const PHRASES: Record<ToolCall['action'], (count: number) => string> = {
 const UNFINISHED = { running: 'pending', failed: 'failed', declined: 'not run' }
 
 /** "Read 4 files, searched twice". Only a call that is done counts as having done its work. */
-function summarise(calls: ToolCall[]): string {
+function summarise(calls: ToolCall[], besideCard: boolean): string {
   const done = new Map<ToolCall['action'], number>()
   const unfinished = new Map<keyof typeof UNFINISHED, number>()
   for (const { action, status } of calls) {
@@ -27,17 +27,24 @@ function summarise(calls: ToolCall[]): string {
   }
   return [
     ...[...done].map(([action, count]) => PHRASES[action](count)),
-    ...[...unfinished].map(([status, count]) => `${countOf(count, 'call')} ${UNFINISHED[status]}`),
+    ...[...unfinished].map(([status, count]) => {
+      const noun = besideCard && status === 'running' ? 'other call' : 'call'
+      return `${countOf(count, noun)} ${UNFINISHED[status]}`
+    }),
   ]
     .join(', ')
     .replace(/^./, (first) => first.toUpperCase())
 }
 
-/** Folds each run of tool calls to one row. An open run is followed by its calls. */
+/**
+ * Folds each run of tool calls to one row. An open run is followed by its calls. A call that is
+ * `asked` about shows as its card instead.
+ */
 export function toRows(
   items: TimelineItem[],
   seams: string[],
   openRuns: ReadonlySet<string>,
+  asked: ReadonlySet<string>,
 ): Row[] {
   const formerFirsts = new Set(seams)
   const rows: Row[] = []
@@ -49,9 +56,12 @@ export function toRows(
     // A run keeps its id, and so its place and its fold, when an older page adds to its start.
     const id = `run ${(calls.filter((call) => formerFirsts.has(call.id)).pop() ?? calls[0])?.id}`
     const open = openRuns.has(id)
-    rows.push({ kind: 'run', id, at: item.at, summary: summarise(calls), open })
-    if (open) calls.forEach((call) => rows.push(call))
+    const shown = calls.filter((call) => !asked.has(call.id))
+    const last = shown[shown.length - 1]
     calls = []
+    if (!last) return
+    rows.push({ kind: 'run', id, at: last.at, summary: summarise(shown, asked.size > 0), open })
+    if (open) shown.forEach((call) => rows.push(call))
   })
   return rows
 }
