@@ -17,8 +17,12 @@ type Props = { machineId: string; approval: Approval }
 export function ClosedRequest({ machineId, approval }: Props) {
   const { colors } = useTheme()
   const navigation = useNavigation()
-  const { id, body, summary } = approval
-  const whole = body && body.questions.length === 0 && body.command.length <= MAX_COMMAND_LENGTH
+  const { id, kind, body, summary } = approval
+  const whole =
+    kind !== 'plan' &&
+    body &&
+    body.questions.length === 0 &&
+    body.command.length <= MAX_COMMAND_LENGTH
   const asked = whole && body.command ? { text: reveal(body.command), form: 'code' } : summary
 
   function openCard() {

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native'
 import { useTheme } from '../../theme/use-theme'
 import { Span, Text } from '../ui'
 import type { Stretch } from './mark-command'
+import { Marker } from './Marker'
 
 type Props = { block: Stretch[]; tier: Tier }
 
@@ -25,9 +26,7 @@ export function CommandBlock({ block, tier }: Props) {
             {shown}
           </Span>
         ) : (
-          <Span key={index} tone="onYellow" style={{ backgroundColor: colors.yellow }}>
-            {shown}
-          </Span>
+          <Marker key={index} text={shown} />
         )
       })}
     </Text>

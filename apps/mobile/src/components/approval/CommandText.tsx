@@ -15,7 +15,7 @@ const MAX_PARTS_DRAWN_AT_ONCE = 2000
 
 export const scrolls = (text: string) => text.length > SCROLLS_PAST_LENGTH
 
-const drawsAtOnce = (text: string) =>
+export const drawsAtOnce = (text: string) =>
   text.length <= MAX_LENGTH_DRAWN_AT_ONCE && revealParts(text).length <= MAX_PARTS_DRAWN_AT_ONCE
 
 type Props = { text: string; reasons?: Reason[]; tier: Tier }

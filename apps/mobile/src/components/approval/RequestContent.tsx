@@ -4,6 +4,7 @@ import { statusOf, type Request } from '../../services/request'
 import { Banner, Text } from '../ui'
 import { CommandText } from './CommandText'
 import { EditedFiles, FILES_A_STEP } from './EditedFiles'
+import { PlanText } from './PlanText'
 import { QuestionField } from './QuestionField'
 import { RequestFacts } from './RequestFacts'
 import type { AnswerForm } from './use-answer-form'
@@ -34,7 +35,11 @@ export function RequestContent({ machineId, request, body, form, layout }: Props
           {reveal(body.title)}
         </Text>
       )}
-      {!repeatsBelow && <CommandText text={body.command} reasons={body.reasons} tier={tier} />}
+      {kind === 'plan' ? (
+        <PlanText text={body.command} tier={tier} />
+      ) : (
+        !repeatsBelow && <CommandText text={body.command} reasons={body.reasons} tier={tier} />
+      )}
       <EditedFiles files={body.files} />
       {(layout === 'full' || kind !== 'question' || body.details.length > 0) && (
         <RequestFacts machineId={machineId} request={request} body={body} layout={layout} />
