@@ -73,6 +73,7 @@ describe('a background sub-agent’s prompt', () => {
   test.each([
     ['outside tmux', () => ({ TMUX: '', TMUX_PANE: '' })],
     ['in a terminal that only inherited a pane’s variables', () => ({ TMUX_PANE: desk.pane.id })],
+    ['when the pane that it inherited them from has closed', () => ({ TMUX_PANE: '%999' })],
   ])('comes back at once %s', async (_where, variables) => {
     const env = variables()
     const other = await openDesk(desk.computer, desk.phone, desk.repo, { env })

@@ -47,9 +47,7 @@ export function terminalRoutes({ sessions, approvals }: Needs): RouteFamily<'ter
     'terminal.control': ({ sessionId, checked }, caller) => {
       const terminal = seatOf(caller).require(sessionId)
       admit(sessionId, terminal, checked)
-      for (const { id, tmuxTarget } of sessions.list()) {
-        if (tmuxTarget === terminal.pane.id) sessions.require(id).agent.yieldToKeyboard(id)
-      }
+      for (const { agent, facts } of sessions.inPane(terminal.pane)) agent.yieldToKeyboard(facts.id)
       terminal.takeControl()
       return {}
     },
@@ -62,7 +60,7 @@ export function terminalRoutes({ sessions, approvals }: Needs): RouteFamily<'ter
       if (!terminal?.hasControl) throw readOnly()
       await terminal.send(input, () => {
         admit(sessionId, terminal, checked)
-        approvals.notePhoneKeys(terminal.pane.id, caller.phone)
+        approvals.notePhoneKeys(terminal.pane, caller.phone)
       })
       return {}
     },

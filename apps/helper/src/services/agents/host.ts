@@ -13,7 +13,7 @@ export function hostAgent(createAgent: AgentFactory, services: Services): Agent 
     sessionChanged(facts) {
       const known = sessions.find(facts.id)
       sessions.update(agent, facts)
-      if (!known) sessions.noteRequests(facts.id, approvals.openIn(facts.id).length > 0, 0)
+      if (!known) sessions.noteRequests(facts.id, approvals.openRequests(facts.id).length > 0, 0)
       else if (known.facts.conversationId !== facts.conversationId) timelines.reset(facts.id)
     },
     sessionEnded: (sessionId) => endSession(sessionId, services),

@@ -5,6 +5,7 @@ import { expect, onTestFinished, test } from 'vitest'
 import { readSettings } from '../../settings'
 import { createServices } from '../services'
 import { isTooLargeToDiff } from './fit-prompt'
+import { toApproval } from './request-journal'
 
 const option = (id, effect, label = id) => ({
   id,
@@ -31,7 +32,7 @@ function start() {
     const asked = { title: 'Run?', command, cwd, actions: [{ kind: 'command', command }] }
     const fixed = { key: 'key', sessionId: 'session', kind: 'command', openedAt: 1 }
     approvals.open({ ...fixed, ...asked, options: [ALLOW, DENY], denyEffect: '', ...facts })
-    const [card, ...others] = approvals.openIn('session')
+    const [card, ...others] = approvals.openRequests('session').map(toApproval)
     expect(others).toEqual([])
     return { ...card, body: approvals.bodyOf(card.id) }
   }

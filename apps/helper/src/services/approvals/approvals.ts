@@ -14,6 +14,7 @@ import type { Journal } from '../../storage/journal'
 import type { Closing, Prompt } from '../agents/agent'
 import { placeFor } from '../sessions/place'
 import type { Sessions } from '../sessions/sessions'
+import type { Pane } from '../tmux/pane'
 import { checkAnswer } from './check-answer'
 import { fitPrompt } from './fit-prompt'
 import { advance, PENDING, type Step } from './progress'
@@ -60,10 +61,6 @@ export class Approvals extends EventEmitter<{ opened: [Request]; changed: [Reque
       .list()
       .filter(({ asked, progress }) => asked.sessionId === sessionId && !progress.confirmed)
       .filter((request) => !isOpen(request))
-  }
-
-  openIn(sessionId: string): Approval[] {
-    return this.openRequests(sessionId).map(toApproval)
   }
 
   closedIn(conversationId: string): Approval[] {
@@ -133,9 +130,9 @@ export class Approvals extends EventEmitter<{ opened: [Request]; changed: [Reque
     this.apply(request.id, { type: 'closed', closing, at, typist })
   }
 
-  notePhoneKeys(paneId: string, phone: PhoneRef): void {
+  notePhoneKeys(pane: Pane, phone: PhoneRef): void {
     for (const { id, asked } of this.openById.values()) {
-      if (this.sessions.find(asked.sessionId)?.facts.pane?.id !== paneId) continue
+      if (!isDeepStrictEqual(this.sessions.find(asked.sessionId)?.facts.pane, pane)) continue
       this.lastKeys.set(id, { phone, at: this.now() })
     }
   }

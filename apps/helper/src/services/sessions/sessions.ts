@@ -2,14 +2,14 @@ import { isDeepStrictEqual } from 'node:util'
 import { Refusal, type Capability, type Emit, type Session } from '@farnod/shared/schema'
 import { shorten } from '@farnod/shared/text'
 import type { Agent, AgentSession } from '../agents/agent'
-import { describePane } from '../tmux/pane'
+import { MAX_TITLE_LENGTH } from '../agents/limits'
+import { describePane, type Pane } from '../tmux/pane'
 import { findRepository, type Repository } from './repository'
 
 type TrackedSession = Repository & { facts: AgentSession; agent: Agent; ended: boolean }
 
 type Entry = TrackedSession & { waiting: boolean; changedAt: number; shown: Session | null }
 
-const MAX_TITLE_LENGTH = 80
 const MAX_ENDED_SESSIONS = 20
 const ENDED_SESSION_CHECK_MS = 10 * 60_000
 const AGE_STEP_MS = 1000
@@ -37,6 +37,10 @@ export class Sessions {
   shown(id: string): Session | undefined {
     const entry = this.entries.get(id)
     return entry && describe(entry)
+  }
+
+  inPane(pane: Pane): TrackedSession[] {
+    return [...this.entries.values()].filter(({ facts }) => isDeepStrictEqual(facts.pane, pane))
   }
 
   find(id: string): TrackedSession | undefined {
@@ -95,7 +99,7 @@ export class Sessions {
       ({ facts, ended }) =>
         isDeepStrictEqual(facts.pane, pane) && (!ended || facts.startedAt > startedAt),
     )
-    const useful = pane !== null && !superseded && (await describePane(pane))
+    const useful = pane !== null && !superseded && (await describePane(pane).catch(() => true))
     if (!useful && this.entries.get(id) === entry) this.remove(id)
   }
 

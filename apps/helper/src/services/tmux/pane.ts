@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process'
 import { promisify } from 'node:util'
+import { Refusal } from '@farnod/shared/schema'
 import { coalesce } from '../../coalesce'
 
 /** A pane id such as `%2` means something only together with its server's socket. */
@@ -33,11 +34,20 @@ async function readPanes(socket: string): Promise<PaneFacts[]> {
 
 const listers = new Map<string, () => Promise<PaneFacts[]>>()
 
-/** None for a server that is gone or hangs. Sessions that ask together share one tmux process. */
+/**
+ * None for a server that is gone, and a refusal for one that hangs. Sessions that ask together
+ * share one tmux process.
+ */
 export function listPanes(socket: string): Promise<PaneFacts[]> {
   const list = listers.get(socket) ?? coalesce(() => readPanes(socket))
   listers.set(socket, list)
-  return list()
+  return new Promise((resolve, reject) => {
+    const refuse = () => reject(new Refusal('unavailable', 'tmux on the computer does not answer.'))
+    const timer = setTimeout(refuse, TMUX_TIMEOUT_MS)
+    void list()
+      .then(resolve)
+      .finally(() => clearTimeout(timer))
+  })
 }
 
 /** Undefined for a pane that is gone. */

@@ -1,12 +1,13 @@
 import { existsSync } from 'node:fs'
 import { logFault } from '../../../log'
 import type { AgentHost } from '../agent'
-import { listFolder, watchFolder } from './files'
+import { listFolder } from './files'
 import { sweepNotes } from './notes'
 import type { Places } from './places'
 import { hasPassedOnItsId, isRunning } from './process'
 import { ClaudeSession, sessionIdOf } from './session'
 import { isInTerminal, readStatus, statusPath, type Status } from './status'
+import { watchFolder } from './watch-folder'
 
 // A process that is killed leaves no trace to watch for.
 const LIVENESS_MS = 2000

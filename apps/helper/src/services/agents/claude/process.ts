@@ -1,7 +1,7 @@
 import { execFile, spawnSync } from 'node:child_process'
 import { promisify } from 'node:util'
 import { coalesce } from '../../../coalesce'
-import { describePane, type Pane } from '../../tmux/pane'
+import { listPanes, type Pane } from '../../tmux/pane'
 import { readSmallFile } from './files'
 import type { Status } from './status'
 
@@ -45,10 +45,14 @@ const readParents = coalesce(async () => {
  * keys tmux never sees. False also when tmux or ps can't tell.
  */
 export async function runsOutside(pane: Pane, pid: number): Promise<boolean> {
-  const [found, parents] = await Promise.all([describePane(pane), readParents()])
-  if (!found) return false
+  const [panes, parents] = await Promise.all([
+    listPanes(pane.socket).catch(() => null),
+    readParents(),
+  ])
+  if (!panes?.length) return false
+  const panePid = panes.find(({ id }) => id === pane.id)?.pid
   for (let id: number | undefined = pid; id; id = parents.get(id)) {
-    if (id === found.pid) return false
+    if (id === panePid) return false
   }
   return parents.has(pid)
 }

@@ -1,15 +1,15 @@
 import { homedir } from 'node:os'
-import { relative, resolve } from 'node:path'
+import { resolve } from 'node:path'
 import { shorten } from '@farnod/shared/text'
 import * as z from 'zod/mini'
 import { digest } from '../../../digest'
 import type { AgentItem } from '../agent'
+import { MAX_CALL_LENGTH } from '../limits'
+import { shortPath } from '../short-path'
 
 export const toolInputSchema = z.record(z.string(), z.unknown())
 export type ToolInput = z.infer<typeof toolInputSchema>
 export type ToolItem = Extract<AgentItem, { kind: 'tool' }>
-
-const MAX_LINE_LENGTH = 200
 
 /** `subject` is the input that tells one call of the tool from another. */
 type Tool = { action: ToolItem['action']; subject?: string; name?: string }
@@ -41,9 +41,6 @@ export function parseMcpName(name: string): { server: string; tool: string | nul
   return server ? { server, tool: tool === '*' ? null : tool } : null
 }
 
-export const shortPath = (path: string, cwd: string) =>
-  path.startsWith(`${cwd}/`) ? relative(cwd, path) : path
-
 const takesPath = (tool?: Tool) => tool?.subject?.endsWith('_path')
 
 function subjectOf(name: string, input: ToolInput, cwd: string): string {
@@ -70,6 +67,6 @@ export function nameCall(name: string, input: ToolInput, cwd: string) {
     tool ? tool.name : mcp ? `${mcp.server} ${mcp.tool}` : name,
     takesPath(tool) ? shortPath(subject, cwd) : subject,
   ]
-  const text = shorten(parts.filter(Boolean).join(': '), MAX_LINE_LENGTH)
+  const text = shorten(parts.filter(Boolean).join(': '), MAX_CALL_LENGTH)
   return { action: tool?.action ?? 'other', text }
 }

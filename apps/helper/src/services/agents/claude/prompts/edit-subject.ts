@@ -3,7 +3,7 @@ import * as z from 'zod/mini'
 import { isTooLargeToDiff, MAX_CARD_LENGTH } from '../../../approvals/fit-prompt'
 import { diffTexts } from '../../../diff/diff-texts'
 import { readSmallFile, statOf } from '../files'
-import { shortPath } from '../tools'
+import { shortPath } from '../../short-path'
 import type { PermissionRequest } from './request'
 import type { Subject } from './subject'
 

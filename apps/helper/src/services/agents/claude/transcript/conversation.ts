@@ -1,11 +1,10 @@
 import { shorten } from '@farnod/shared/text'
 import { logFault } from '../../../../log'
 import type { AgentItem } from '../../agent'
+import { MAX_TITLE_LENGTH } from '../../limits'
 import type { Entry, MessageItem } from './entries'
 import { Follower } from './follower'
 import { readFirstPrompt } from './item-text'
-
-const MAX_TITLE_LENGTH = 80
 
 type Source = { path: string; since: number; processStartedAt: number }
 type Listener = { onChange(items: AgentItem[]): void; onRewritten(): void }

@@ -2,6 +2,7 @@ import { basename } from 'node:path'
 import { shorten } from '@farnod/shared/text'
 import { digest } from '../../../../digest'
 import type { AgentItem } from '../../agent'
+import { MAX_CALL_LENGTH } from '../../limits'
 import { shortPath } from '../../short-path'
 import { unwrapShell } from '../shell-words'
 import { messageIdOf } from '../wire/client-id'
@@ -15,7 +16,6 @@ export type Entry<Content = Item | TurnEnd> = { id: string; at: number; item: Co
 
 type Tool = Extract<AgentItem, { kind: 'tool' }>
 
-const MAX_LINE_LENGTH = 200
 const MAX_ERROR_LENGTH = 1000
 const STATUSES = {
   inProgress: 'running',
@@ -153,7 +153,7 @@ function toAgentItem({ id, at, item }: Entry, cwd: string | undefined): AgentIte
       return { kind: 'system', id, at, text: wholeText(item) }
     default: {
       const [action, line] = headline(item, cwd)
-      const text = shorten(line, MAX_LINE_LENGTH)
+      const text = shorten(line, MAX_CALL_LENGTH)
       return { kind: 'tool', id, at, action, status: toolStatus(item), text }
     }
   }

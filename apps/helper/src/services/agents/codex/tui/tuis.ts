@@ -11,6 +11,7 @@ export type Tui = { pane: Pane | null; exited: boolean }
 
 const TUI_SERVER = 'codex_tui'
 const RECHECK_MS = 200
+const LONGEST_PAUSE_MS = 60_000
 
 /**
  * The server names no client, and says nothing when one quits. But each TUI listens on a port of
@@ -22,7 +23,7 @@ export class Tuis {
 
   constructor(
     private readonly connection: Connection,
-    private readonly onExit: (tui: Tui) => void,
+    private readonly onChange: (tui: Tui) => void,
   ) {
     connection.once('closed', () => this.sockets.forEach((socket) => socket.destroy()))
   }
@@ -41,9 +42,21 @@ export class Tuis {
 
   private async meet(port: number): Promise<Tui> {
     const tty = await listenerTty(port)
-    const tui: Tui = { pane: tty ? await findPane(tty) : null, exited: false }
+    const tui: Tui = { pane: null, exited: false }
+    if (tty) await this.place(tui, tty)
     await this.hold(port, tui)
     return tui
+  }
+
+  private async place(tui: Tui, tty: string, pauseMs = RECHECK_MS): Promise<void> {
+    const pane = await findPane(tty)
+    if (pane !== 'unanswered') {
+      tui.pane = pane
+      this.onChange(tui)
+    } else if (!tui.exited && this.connection.isOpen) {
+      const again = () => this.place(tui, tty, Math.min(2 * pauseMs, LONGEST_PAUSE_MS))
+      setTimeout(again, pauseMs).unref()
+    }
   }
 
   private async hold(port: number, tui: Tui): Promise<void> {
@@ -56,7 +69,7 @@ export class Tuis {
     } catch {
       tui.exited = true
       this.byPort.delete(port)
-      return this.onExit(tui)
+      return this.onChange(tui)
     }
     // A TUI that still runs may have dropped the idle connection.
     socket.on('close', () => void delay(RECHECK_MS).then(() => this.hold(port, tui)))
