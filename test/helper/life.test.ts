@@ -129,6 +129,7 @@ test('doctor passes a sound computer, and names what is missing or too old', asy
   const { code, stdout } = await farnod('doctor', { PATH })
   expect(code).toBe(1)
   expect(stdout).toMatch(/problem +tmux +Not on PATH\. Install it/)
+  expect(stdout).toMatch(/problem +ps +Install procps/)
   expect(stdout).toMatch(/absent +Claude Code/)
   expect(stdout).toMatch(/problem +Codex +0\.99\.0 is too old\. Update to 0\.160\.1/)
 })

@@ -50,10 +50,18 @@ async function checkProgram({ name, command, minimum, source }: Program): Promis
   return finding('problem', `${version} is too old. Update to ${minimum} or later ${source}.`)
 }
 
+/** It has no version flag that both systems know. */
+async function checkPs(): Promise<Finding> {
+  const run = promisify(execFile)('ps', ['-o', 'ppid=', '-p', String(process.pid)])
+  return (await run.catch(() => null))
+    ? { subject: 'ps', verdict: 'ok', text: 'Lists processes' }
+    : { subject: 'ps', verdict: 'problem', text: `Install procps ${PACKAGE_MANAGER}.` }
+}
+
 /** Every tool is needed, and at least one of the agents. */
 export async function checkPrograms(): Promise<Finding[]> {
   const [tools, agents] = await Promise.all([
-    Promise.all(TOOLS.map(checkProgram)),
+    Promise.all([...TOOLS.map(checkProgram), checkPs()]),
     Promise.all(AGENTS.map(checkProgram)),
   ])
   const needed = (finding: Finding): Finding =>
