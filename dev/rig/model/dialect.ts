@@ -10,7 +10,7 @@ export type Entry =
 
 export type Send = (type: string, data?: object) => void
 
-export type ReplyWriter = {
+type ReplyWriter = {
   text(pieces: AsyncIterable<string>): Promise<void>
   call(id: string, call: Call): void
   end(): void

@@ -24,7 +24,7 @@ export type LinkOptions = {
   advertise: (listening: Address[]) => Address[]
   facts: Pick<Hello, 'version' | 'name' | 'os'>
   fleet: () => Fleet
-  /** Resolves once the fleet is whole. A phone that dials sooner waits, and needn't dial again. */
+  /** A phone that dials before this resolves waits for its snapshot, and needn't dial again. */
   ready: () => Promise<void>
   routes: Omit<Routes, 'hello' | 'phone.unpair'>
 }

@@ -11,7 +11,7 @@ const draftSchema = z.object({
   /** Set as it is sent. If the app dies just then, sending it again makes no second message. */
   id: z.optional(z.string()),
 })
-export type Draft = z.infer<typeof draftSchema>
+type Draft = z.infer<typeof draftSchema>
 
 const stateSchema = z.record(z.string(), z.array(draftSchema))
 

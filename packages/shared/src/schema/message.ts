@@ -22,7 +22,7 @@ export const outgoingMessageSchema = z.extend(sessionRefSchema, {
 })
 export type OutgoingMessage = z.infer<typeof outgoingMessageSchema>
 
-export const deliverySchema = z.discriminatedUnion('status', [
+const deliverySchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('queued') }),
   /** The agent has it, and the timeline shows it as this item. */
   z.object({ status: z.literal('delivered'), itemId: idSchema }),

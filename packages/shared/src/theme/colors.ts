@@ -20,7 +20,7 @@ const light = {
   addedWord: '#A9D6A6',
 }
 
-export type Colors = typeof light
+type Colors = typeof light
 export type ColorName = keyof Colors
 
 const dark: Colors = {
