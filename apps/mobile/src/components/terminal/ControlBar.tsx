@@ -1,10 +1,14 @@
 import { formatDuration } from '@farnod/shared/text'
 import { space } from '@farnod/shared/theme'
+import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { useLinkBlock, useLinkText } from '../../hooks/use-link'
 import type { TerminalHandle } from '../../stores/terminal'
 import { Badge, Button, Text } from '../ui'
+
+/** The two buttons share a place, so the second half of a double tap would undo the first. */
+const SETTLE_MS = 400
 
 type Props = {
   machineId: string
@@ -23,6 +27,19 @@ export function ControlBar({ machineId, terminal, frozenAt, onTakeOver }: Props)
     if (isLive && frozenAt === undefined) return 'live'
     return `as of ${formatDuration(now - (frozenAt ?? terminal.store.getState().seenAt))} ago`
   })
+  const [wasJustPressed, setJustPressed] = useState(false)
+  const isSettling = wasJustPressed && !isAsking
+
+  useEffect(() => {
+    if (!isSettling) return
+    const timer = setTimeout(() => setJustPressed(false), SETTLE_MS)
+    return () => clearTimeout(timer)
+  }, [isSettling])
+
+  function press(act: () => void) {
+    setJustPressed(true)
+    act()
+  }
 
   return (
     <View style={styles.bar}>
@@ -35,15 +52,20 @@ export function ControlBar({ machineId, terminal, frozenAt, onTakeOver }: Props)
         </Text>
       </View>
       {hasControl ? (
-        <Button compact label="Release" onPress={terminal.release} />
+        <Button
+          compact
+          label="Release"
+          disabled={isSettling}
+          onPress={() => press(terminal.release)}
+        />
       ) : (
         <Button
           compact
           variant="primary"
           label="Take over"
           busy={isAsking}
-          disabled={!isLive}
-          onPress={onTakeOver}
+          disabled={!isLive || isSettling}
+          onPress={() => press(onTakeOver)}
         />
       )}
     </View>

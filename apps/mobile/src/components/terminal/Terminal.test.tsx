@@ -118,10 +118,29 @@ test('a pane that closes ends control and says so', async () => {
 test('control that a new attachment ends is not lost without a word', async () => {
   await open()
   await press('Take over')
+  await pass(1000)
   await act(async () => computer.emit('terminal.closed', { sessionId }))
   expect(screen.getByText(/^Your control ended/)).toBeOnTheScreen()
   await press('Take over')
   expect(screen.queryByText(/^Your control ended/)).toBeNull()
+})
+
+test("a double tap's second half doesn't undo its first", async () => {
+  await open()
+  await press('Take over')
+  await pass(150)
+  await press('Release')
+  expect(screen.getByText('You have control')).toBeOnTheScreen()
+
+  await pass(1000)
+  await press('Release')
+  await pass(150)
+  await press('Take over')
+  expect(screen.getByText('Read-only')).toBeOnTheScreen()
+
+  await pass(1000)
+  await press('Take over')
+  expect(field()).toBeOnTheScreen()
 })
 
 test('a session outside tmux says why it has no terminal', async () => {
