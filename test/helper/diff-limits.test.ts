@@ -40,8 +40,23 @@ describe('large changes', () => {
     const [before, after] = await linesOf(await getDiff(), 'app.min.js')
     expect(before!.text).toContain('debug=false')
     expect(after!.text).toMatch(/^[é;]+debug=true[é;]+$/)
+    const marked = [before!, after!].map(({ text, wordSpans }) =>
+      wordSpans.map(({ start, end }) => text.slice(start, end)),
+    )
+    expect(marked).toEqual([['falseé'], ['trueé']])
     const { omitted, text } = after!
     expect(omitted!.before + Buffer.byteLength(text) + omitted!.after).toBe(5_000_008)
+  })
+
+  test('a word that an excerpt cuts in half is not marked as changed', async () => {
+    const rest = Array.from({ length: 500 }, (_, index) => `callNumber${index}();`).join('')
+    await startWith({ 'app.min.js': `a=1;${rest}` })
+    await repo.write({ 'app.min.js': `a=1000;${rest}` })
+    const lines = await linesOf(await getDiff(), 'app.min.js')
+    expect(lines.map(({ wordSpans }) => wordSpans)).toEqual([
+      [{ start: 2, end: 3 }],
+      [{ start: 2, end: 6 }],
+    ])
   })
 
   test('too many untracked files and too large a file are each reported', async () => {

@@ -11,8 +11,12 @@ const LOOKAHEAD = 4
 
 type Tokenized = { line: DiffLine; tokens: string[] }
 
+const isCutShort = ({ omitted }: DiffLine) => Boolean(omitted?.after)
+
 function tokenize(line: DiffLine): Tokenized {
-  return { line, tokens: line.text.length > MAX_LINE_LENGTH ? [] : (line.text.match(TOKEN) ?? []) }
+  const tokens = line.text.length > MAX_LINE_LENGTH ? [] : (line.text.match(TOKEN) ?? [])
+  // An excerpt may end in half a word.
+  return { line, tokens: isCutShort(line) ? tokens.slice(0, -1) : tokens }
 }
 
 /** The share of tokens that two lines have in common, in any order and without blanks. */
@@ -38,10 +42,17 @@ function addSpan({ text, wordSpans }: DiffLine, span: Span): void {
 }
 
 function markPair(before: Tokenized, after: Tokenized): void {
+  const changes = diffArrays(before.tokens, after.tokens, { maxEditLength: MAX_EDITS }) ?? []
+  // Two excerpts end at different places of the same text, and what one has more is no change.
+  const beforeLast = changes.at(-2)
+  const endsAlike = beforeLast && !beforeLast.added && !beforeLast.removed
+  if (endsAlike && changes.length > 2 && isCutShort(before.line) && isCutShort(after.line)) {
+    changes.pop()
+  }
+
   let oldEnd = 0
   let newEnd = 0
-  for (const change of diffArrays(before.tokens, after.tokens, { maxEditLength: MAX_EDITS }) ??
-    []) {
+  for (const change of changes) {
     const { length } = change.value.join('')
     if (change.removed) addSpan(before.line, { start: oldEnd, end: oldEnd + length })
     if (change.added) addSpan(after.line, { start: newEnd, end: newEnd + length })
