@@ -1,4 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest'
+import { descendantsOf, signalProcess } from '../../dev/rig/processes'
+import { watchTerminal } from '../support/terminal'
 import { startDesk, type Desk } from './codex/desk'
 import { outline, readPages } from './codex/timeline'
 
@@ -65,11 +67,34 @@ test("a killed TUI's prompt stays answerable, and its session ends with the turn
   await pane.prompt(desk.script([{ run: 'touch orphan' }]))
   const request = await phone.waitForApproval({ body: { command: 'touch orphan' } })
   await pane.close()
-  await phone.waitForSession({ state: 'waiting', tmuxTarget: null, notice: /no longer open/ })
+  await phone.waitForSession({ state: 'waiting', notice: /no longer open/ })
+  await expect(watchTerminal(phone, request.sessionId)).rejects.toMatchObject({ code: 'closed' })
 
   await phone.answer(request, 'allow')
   await expect.poll(liveIds).toEqual([])
   expect(await repo.has('orphan')).toBe(true)
+})
+
+test('a pane stays usable after its Codex has gone in the middle of a turn', async () => {
+  const { computer, phone, repo } = desk
+  const pane = await computer.openCodex(repo)
+  await pane.prompt(desk.script([{ run: 'touch mid-turn' }]))
+  const request = await phone.waitForApproval({ body: { command: 'touch mid-turn' } })
+  const shell = await computer.tmux('display-message', '-p', '-t', pane.id, '#{pane_pid}')
+  for (const { pid } of await descendantsOf(Number(shell))) signalProcess(pid, 'SIGKILL')
+  await phone.waitForSession({
+    id: request.sessionId,
+    tmuxTarget: pane.id,
+    notice: /no longer open/,
+  })
+
+  await phone.answer(request, 'allow')
+  await expect.poll(liveIds).toEqual([])
+  const terminal = await watchTerminal(phone, request.sessionId)
+  await terminal.takeOver()
+  await terminal.enter('echo $((6 * 7))nd')
+  await terminal.waitFor(/42nd/)
+  terminal.stop()
 })
 
 test("a side chat's prompt shows in its session", async () => {

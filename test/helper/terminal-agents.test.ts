@@ -47,7 +47,7 @@ test.each(['openClaude', 'openCodex'] as const)(
   },
 )
 
-test("an ended session's terminal is no way round the check of another agent", async () => {
+test("no other session's terminal is a way round the check", async () => {
   const { sessionId } = await openShellSession(computer, phone)
   const terminal = await watchTerminal(phone, sessionId)
   await terminal.takeOver()
@@ -58,9 +58,12 @@ test("an ended session's terminal is no way round the check of another agent", a
   await expect(terminal.send({ text: '1' })).rejects.toMatchObject(CHECK_NEEDED)
   terminal.stop()
 
-  // From this shell, `tmux attach` would show that request's dialog.
-  const beside = await openShellSession(computer, phone, 'second-shell')
-  const second = await watchTerminal(phone, beside.sessionId)
+  // A live agent can be suspended to its shell, and Codex can open its other sessions.
+  const beside = await computer.openCodex(await computer.makeRepo('beside'))
+  const second = await watchTerminal(
+    phone,
+    (await phone.waitForSession({ tmuxTarget: beside.id })).id,
+  )
   await expect(second.takeOver()).rejects.toMatchObject(CHECK_NEEDED)
   await second.takeOver([request.id])
   second.stop()

@@ -43,7 +43,10 @@ test('whatever a program answers to keys, no frame shows what tmux does not', as
     await terminal.send({ text: 'k' })
     await Promise.all([once(reports, 'output'), appendFile(tty, output)])
     const { rows } = await phone.call('terminal.scrollback', { sessionId, page: 0 })
-    const truth = { rows: rows.slice(-terminal.screen().height), x: Number(await ask('#{cursor_x}')) }
+    const truth = {
+      rows: rows.slice(-terminal.screen().height),
+      x: Number(await ask('#{cursor_x}')),
+    }
     await expect.poll(picture).toEqual(truth)
     for (const shown of drawn.splice(0)) expect(shown, JSON.stringify(output)).toEqual(truth)
   }

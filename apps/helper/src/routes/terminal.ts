@@ -1,7 +1,7 @@
-import { keysCanReach, Refusal } from '@farnod/shared/schema'
+import { Refusal } from '@farnod/shared/schema'
 import type { Approvals } from '../services/approvals/approvals'
 import type { Sessions } from '../services/sessions/sessions'
-import { readOnly, type Terminal } from '../services/terminal/terminal'
+import { readOnly } from '../services/terminal/terminal'
 import { TerminalSeat } from '../services/terminal/terminal-seat'
 import { perCaller } from './per-caller'
 import type { RouteFamily } from './route'
@@ -11,13 +11,10 @@ type Needs = { sessions: Sessions; approvals: Pick<Approvals, 'openRequests' | '
 export function terminalRoutes({ sessions, approvals }: Needs): RouteFamily<'terminal'> {
   const seatOf = perCaller(({ emit, closed }) => new TerminalSeat(emit, closed))
 
-  /** Refuses unless the check covers all that a key could approve. */
-  function admit(sessionId: string, { pane }: Terminal, checked: string[]): void {
+  /** Keys can reach any session, through a shell or Codex's list of agents. */
+  function admit(checked: string[]): void {
     for (const { id, asked } of approvals.openRequests()) {
       if (asked.tier !== 'destructive' || checked.includes(id)) continue
-      const asking = sessions.shown(asked.sessionId)
-      if (asking?.tmuxTarget !== pane.id && !keysCanReach(sessions.shown(sessionId), asking))
-        continue
       throw new Refusal(
         'check_needed',
         "A destructive request is open, and a key could approve it. Confirm it's you first.",
@@ -27,10 +24,9 @@ export function terminalRoutes({ sessions, approvals }: Needs): RouteFamily<'ter
 
   return {
     'terminal.attach': async ({ sessionId }, caller) => {
-      const { facts, ended } = sessions.require(sessionId)
-      if (!facts.pane) throw new Refusal('not_offered', 'This session is not running inside tmux.')
-      const endedAt = ended ? sessions.shown(sessionId)?.updatedAt : undefined
-      await seatOf(caller).attach(sessionId, facts.pane, endedAt)
+      const { pane } = sessions.require(sessionId).facts
+      if (!pane) throw new Refusal('not_offered', 'This session is not running inside tmux.')
+      await seatOf(caller).attach(sessionId, pane, sessions.leftPaneAt(sessionId))
       return {}
     },
     'terminal.detach': ({ sessionId }, caller) => {
@@ -46,7 +42,7 @@ export function terminalRoutes({ sessions, approvals }: Needs): RouteFamily<'ter
 
     'terminal.control': ({ sessionId, checked }, caller) => {
       const terminal = seatOf(caller).require(sessionId)
-      admit(sessionId, terminal, checked)
+      admit(checked)
       for (const { agent, facts } of sessions.inPane(terminal.pane)) agent.yieldToKeyboard(facts.id)
       terminal.takeControl()
       return {}
@@ -59,7 +55,7 @@ export function terminalRoutes({ sessions, approvals }: Needs): RouteFamily<'ter
       const terminal = seatOf(caller).find(sessionId)
       if (!terminal?.hasControl) throw readOnly()
       await terminal.send(input, () => {
-        admit(sessionId, terminal, checked)
+        admit(checked)
         approvals.notePhoneKeys(terminal.pane, caller.phone)
       })
       return {}

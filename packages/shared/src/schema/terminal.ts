@@ -1,6 +1,5 @@
 import * as z from 'zod/mini'
 import { compiled, countSchema, emptySchema, idSchema, sessionRefSchema } from './basics'
-import type { Session } from './session'
 
 export const MAX_TERMINAL_TEXT_LENGTH = 100_000
 
@@ -54,11 +53,6 @@ const inputSchema = z.union([
   z.object({ text: z.string().check(z.minLength(1), z.maxLength(MAX_TERMINAL_TEXT_LENGTH)) }),
 ])
 export type TerminalInput = z.infer<typeof inputSchema>
-
-/** Once its agent has gone, a pane can show any session, as through a tmux client of its own. */
-export function keysCanReach(attached: Session | undefined, other: Session | undefined): boolean {
-  return !attached || attached.state === 'ended' || other?.tmuxTarget === attached.tmuxTarget
-}
 
 /** `checked` names the open destructive requests for which the user has passed the phone's check. */
 const checkedSchema = z.extend(sessionRefSchema, {

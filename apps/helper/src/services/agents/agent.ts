@@ -23,6 +23,8 @@ export type AgentSession = Pick<Session, 'id' | 'turnStartedAt' | 'steering' | '
   title: string | null
   state: 'idle' | 'running'
   pane: Pane | null
+  /** For a session that goes on after its program has exited in that pane. */
+  leftPaneAt?: number
   send: Capability
   stop: Capability
   startedAt: number

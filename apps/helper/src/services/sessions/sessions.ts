@@ -34,9 +34,10 @@ export class Sessions {
     return [...this.entries.values()].map(describe)
   }
 
-  shown(id: string): Session | undefined {
+  /** Undefined while the agent still runs there. */
+  leftPaneAt(id: string): number | undefined {
     const entry = this.entries.get(id)
-    return entry && describe(entry)
+    return entry?.facts.leftPaneAt ?? (entry?.ended ? entry.changedAt : undefined)
   }
 
   inPane(pane: Pane): TrackedSession[] {

@@ -97,10 +97,11 @@ test('a stale link ends control, and lost text returns to the field without bein
   expect(sent()).toEqual([{ text: 'make' }, { key: 'Enter' }])
 })
 
-test('a phone with no lock cannot take over while a destructive request is open', async () => {
+test('a phone with no lock cannot take over while any session has a destructive request', async () => {
   await open()
   device.checkUser = async () => 'unavailable'
-  await act(async () => computer.emit('approval.opened', anApproval({ tier: 'destructive' })))
+  const request = anApproval({ tier: 'destructive', sessionId: 'another' })
+  await act(async () => computer.emit('approval.opened', request))
   await press('Take over')
   expect(screen.getByText(/this phone has neither/)).toBeOnTheScreen()
   expect(callsTo('terminal.control')).toEqual([])

@@ -27,7 +27,7 @@ function AttachedTerminal({ machineId, sessionId }: SessionIds) {
   const scrollback = useScrollback(terminal)
   const block = useLinkBlock(machineId)
   const checkUser = useUserCheck(machineId)
-  const destructive = useDestructiveRequests(machineId, sessionId)
+  const destructive = useDestructiveRequests(machineId)
   const { feed, problem, hasControl, hasScreen, needsCheck } = useStore(
     terminal.store,
     useShallow(({ feed, problem, hasControl, screen, checked }) => ({

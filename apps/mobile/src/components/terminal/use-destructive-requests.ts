@@ -1,16 +1,13 @@
-import { isClosed, keysCanReach } from '@farnod/shared/schema'
+import { isClosed } from '@farnod/shared/schema'
 import { useShallow } from 'zustand/react/shallow'
 import { useApprovalStore } from '../../stores/approvals'
-import { useSessionStore } from '../../stores/sessions'
 
-/** The ids of those that a key could approve. */
-export function useDestructiveRequests(machineId: string, attachedId: string): string[] {
-  const sessions = useSessionStore((state) => state[machineId])
+/** The ids of those in every session, since keys in one pane can reach another's. */
+export function useDestructiveRequests(machineId: string): string[] {
   return useApprovalStore(
     useShallow((requests) =>
       Object.values(requests[machineId] ?? {})
         .filter(({ tier, state }) => tier === 'destructive' && !isClosed(state))
-        .filter(({ sessionId }) => keysCanReach(sessions?.[attachedId], sessions?.[sessionId]))
         .map(({ id }) => id),
     ),
   )

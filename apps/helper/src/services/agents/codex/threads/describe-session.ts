@@ -19,7 +19,7 @@ function leftRunningNotice(count: number): string | null {
 export function describeSession(
   top: Thread,
   family: Thread[],
-  { state, pane }: Attendance,
+  { state, pane, leftPaneAt }: Attendance,
 ): AgentSession | null {
   const busy = family.some(isBusy)
   // Codex reports "idle" just before the turn's end, which still has prompts and messages to settle.
@@ -39,6 +39,7 @@ export function describeSession(
     steering: 'turns',
     notice: state === 'left' ? LEFT : leftRunningNotice(leftRunning),
     pane,
+    leftPaneAt,
     send: loaded && top.record.canAcceptDirectInput !== false ? ON : NO_INPUT,
     stop: busy || ending ? ON : NO_TURN,
     startedAt: top.record.createdAt,

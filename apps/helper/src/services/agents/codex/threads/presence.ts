@@ -6,7 +6,11 @@ import { isTop, type Thread } from './thread'
 import type { Threads } from './threads'
 
 /** Whether anybody has a thread open. `left` means that its TUI quit, or went on to another. */
-export type Attendance = { state: 'unknown' | 'open' | 'left'; pane: Pane | null }
+export type Attendance = {
+  state: 'unknown' | 'open' | 'left'
+  pane: Pane | null
+  leftPaneAt?: number
+}
 
 type Seat = { tui: Tui | null; takenAt: number; doubt?: NodeJS.Timeout; held?: true }
 
@@ -40,7 +44,7 @@ export class Presence {
   attended(thread: Thread, at: number): void {
     const tui = this.seats.get(thread)?.tui
     if (!tui || this.of(thread).state !== 'left') return
-    this.seats.set(thread, { tui: tui.exited ? null : tui, takenAt: at })
+    this.seats.set(thread, { tui: tui.exitedAt ? null : tui, takenAt: at })
     new Set([thread, ...this.seatedAt(tui)]).forEach(this.onChange)
   }
 
@@ -60,8 +64,10 @@ export class Presence {
     const { tui, takenAt, held } = seat
     if (!tui) return { state: 'open', pane: null }
     const isLater = (other: Thread) => (this.seats.get(other)?.takenAt ?? 0) > takenAt
-    if (!tui.exited && !this.seatedAt(tui).some(isLater)) return { state: 'open', pane: tui.pane }
-    return { state: held ? 'open' : 'left', pane: null }
+    const isLatest = !this.seatedAt(tui).some(isLater)
+    if (isLatest && !tui.exitedAt) return { state: 'open', pane: tui.pane }
+    if (held) return { state: 'open', pane: null }
+    return { state: 'left', pane: isLatest ? tui.pane : null, leftPaneAt: tui.exitedAt }
   }
 
   private seatedAt(tui: Tui): Thread[] {

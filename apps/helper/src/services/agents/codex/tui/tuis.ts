@@ -7,7 +7,7 @@ import { findPane } from './find-pane'
 import { listenerTty } from './listener-tty'
 
 /** The Codex that someone runs in a terminal. Its threads live in the server, and outlast it. */
-export type Tui = { pane: Pane | null; exited: boolean }
+export type Tui = { pane: Pane | null; exitedAt?: number }
 
 const TUI_SERVER = 'codex_tui'
 const RECHECK_MS = 200
@@ -42,7 +42,7 @@ export class Tuis {
 
   private async meet(port: number): Promise<Tui> {
     const tty = await listenerTty(port)
-    const tui: Tui = { pane: null, exited: false }
+    const tui: Tui = { pane: null }
     if (tty) await this.place(tui, tty)
     await this.hold(port, tui)
     return tui
@@ -53,7 +53,7 @@ export class Tuis {
     if (pane !== 'unanswered') {
       tui.pane = pane
       this.onChange(tui)
-    } else if (!tui.exited && this.connection.isOpen) {
+    } else if (!tui.exitedAt && this.connection.isOpen) {
       const again = () => this.place(tui, tty, Math.min(2 * pauseMs, LONGEST_PAUSE_MS))
       setTimeout(again, pauseMs).unref()
     }
@@ -67,7 +67,7 @@ export class Tuis {
     try {
       await once(socket, 'connect')
     } catch {
-      tui.exited = true
+      tui.exitedAt = Date.now()
       this.byPort.delete(port)
       return this.onChange(tui)
     }
