@@ -8,6 +8,7 @@ import { Banner } from '../ui'
 import { ChoiceButton } from './ChoiceButton'
 import { arrangeChoices, confirmRowIndex, toChoice, type Choice } from './choices'
 import { ConfirmRow } from './ConfirmRow'
+import { KeptInView } from './KeptInView'
 import { useSteadiness } from './layout-shifts'
 import { NoteSheet } from './NoteSheet'
 import type { AnswerForm } from './use-answer-form'
@@ -21,6 +22,8 @@ export function AnswerControls({ machineId, request, options, form }: Props) {
   const { ref, steady, unsettle } = useSteadiness()
   const blocked = useLinkBlock(machineId) !== null || statusOf(request) !== 'pending'
   const [rowHeights, setRowHeights] = useState<Record<number, number>>({})
+  // A card that is opened again starts at its command, and not at an old refusal.
+  const [earlierAttempt] = useState(request.attempt)
 
   const choices = options.map((option) => toChoice(option, request.tier))
   const rows = arrangeChoices(choices)
@@ -40,12 +43,16 @@ export function AnswerControls({ machineId, request, options, form }: Props) {
   }
   return (
     <>
-      {problem && <Banner tone="error" text={problem} />}
+      {problem && (
+        <KeptInView active={problem !== refusal || request.attempt !== earlierAttempt}>
+          <Banner tone="error" text={problem} />
+        </KeptInView>
+      )}
       <View ref={ref} collapsable={false} style={styles.rows}>
         {rows.map((row, index) =>
           stage.name === 'confirming' && index === confirmAt ? (
             // As tall as the row that it replaces, so that nothing moves.
-            <View
+            <KeptInView
               key="confirm"
               style={[styles.row, styles.wrapping, { minHeight: rowHeights[index] }]}
             >
@@ -55,7 +62,7 @@ export function AnswerControls({ machineId, request, options, form }: Props) {
                 onConfirm={() => answering.complete(stage.choice)}
                 onCancel={cancel}
               />
-            </View>
+            </KeptInView>
           ) : (
             <View
               key={index}

@@ -2,13 +2,13 @@ import { isClosed } from '@farnod/shared/schema'
 import { space } from '@farnod/shared/theme'
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { Request } from '../../services/request'
 import { Button, column, Footer, Text } from '../ui'
 import { AnswerControls } from './AnswerControls'
+import { CardScroller } from './CardScroller'
 import { Fact } from './Fact'
-import { noteLayoutShift } from './layout-shifts'
 import { RequestContent } from './RequestContent'
 import { RequestFrame } from './RequestFrame'
 import { RequestStatus } from './RequestStatus'
@@ -40,12 +40,7 @@ export function FullCard(card: Props) {
   )
   return (
     <>
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[column, styles.content]}
-        onLayout={noteLayoutShift}
-      >
+      <CardScroller tabIndex={0} contentContainerStyle={[column, styles.content]}>
         <RequestFrame {...card}>
           {body ? (
             <RequestContent {...card} body={body} form={form} layout="full" />
@@ -61,16 +56,12 @@ export function FullCard(card: Props) {
           </View>
         )}
         {!pinned && <View style={{ paddingBottom: bottom }}>{actions}</View>}
-      </ScrollView>
+      </CardScroller>
       {pinned && (
         <Footer>
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            style={{ maxHeight: height / 2 }}
-          >
+          <CardScroller alwaysBounceVertical={false} style={{ maxHeight: height / 2 }}>
             {actions}
-          </ScrollView>
+          </CardScroller>
         </Footer>
       )}
     </>

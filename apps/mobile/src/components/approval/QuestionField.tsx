@@ -1,9 +1,11 @@
 import type { Question } from '@farnod/shared/schema'
 import { reveal } from '@farnod/shared/text'
 import { radius, size, space, stroke } from '@farnod/shared/theme'
+import { useState } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useTheme } from '../../theme/use-theme'
 import { Field, Icon, Text } from '../ui'
+import { KeptInView } from './KeptInView'
 import { MAX_FIELD_LENGTH, type AnswerForm } from './use-answer-form'
 
 const CONTROLS = {
@@ -15,6 +17,7 @@ type Props = { question: Question; form: AnswerForm; disabled: boolean }
 
 export function QuestionField({ question, form, disabled }: Props) {
   const { colors } = useTheme()
+  const [typing, setTyping] = useState(false)
   const control = CONTROLS[question.pick]
   const ownAnswer = question.choices.length > 0 ? 'Your own answer' : 'Your answer'
   return (
@@ -53,16 +56,20 @@ export function QuestionField({ question, form, disabled }: Props) {
         )
       })}
       {question.freeText !== 'none' && (
-        <Field
-          labelHidden
-          label={ownAnswer}
-          placeholder={ownAnswer}
-          secureTextEntry={question.freeText === 'secret'}
-          readOnly={disabled}
-          maxLength={MAX_FIELD_LENGTH}
-          value={form.typedFor(question)}
-          onChangeText={(text) => form.type(question, text)}
-        />
+        <KeptInView lasting active={typing}>
+          <Field
+            labelHidden
+            label={ownAnswer}
+            placeholder={ownAnswer}
+            secureTextEntry={question.freeText === 'secret'}
+            readOnly={disabled}
+            maxLength={MAX_FIELD_LENGTH}
+            value={form.typedFor(question)}
+            onChangeText={(text) => form.type(question, text)}
+            onFocus={() => setTyping(true)}
+            onBlur={() => setTyping(false)}
+          />
+        </KeptInView>
       )}
     </View>
   )

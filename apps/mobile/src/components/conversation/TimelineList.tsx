@@ -4,6 +4,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useOpenRequests } from '../../hooks/use-requests'
 import type { SessionIds } from '../../services/session-key'
+import { KeepContext } from '../approval/keep-in-view'
 import { Button } from '../ui'
 import { askedCalls } from './asked-calls'
 import { LinkSheet } from './LinkSheet'
@@ -79,9 +80,11 @@ export function TimelineList({ machineId, sessionId }: SessionIds) {
         onStartReachedThreshold={1}
         ListHeaderComponent={<TimelineStart timeline={timeline} />}
         ListFooterComponent={
-          <TimelineEnd {...ids} onSend={following.goToEnd} onLayout={following.onFootLayout}>
-            <TimelineNotice {...ids} timeline={timeline} />
-          </TimelineEnd>
+          <KeepContext value={following.keep}>
+            <TimelineEnd {...ids} onSend={following.goToEnd} onLayout={following.onFootLayout}>
+              <TimelineNotice {...ids} timeline={timeline} />
+            </TimelineEnd>
+          </KeepContext>
         }
       />
       {following.farFromNewest && (

@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list'
 import { useCallback, useEffect, useRef, useState } from 'react'
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native'
+import { useKeeping } from '../approval/keep-in-view'
 import { noteLayoutShift } from '../approval/layout-shifts'
 import type { Row } from './rows'
 
@@ -48,6 +49,10 @@ export function useFollowing(firstRequestId: string | undefined) {
     [offerNewest, offsetOf],
   )
 
+  const stay = useCallback(() => follow(null), [follow])
+  const getScroller = useCallback(() => list.current?.getNativeScrollRef(), [])
+  const { keep, showKept } = useKeeping(getScroller, stay)
+
   useEffect(() => {
     hasCard.current = firstRequestId !== undefined
     const amongCards = lastScroll.current.offset >= sizes.content - sizes.foot - NEAR
@@ -78,6 +83,7 @@ export function useFollowing(firstRequestId: string | undefined) {
   function resize(part: keyof typeof sizes, height: number) {
     sizes[part] = height
     follow(sizes.content <= sizes.window ? 'newest' : anchor.current)
+    if (part === 'window') showKept()
   }
 
   const noteNewRows = useCallback(() => void (times.laidOut = Date.now()), [times])
@@ -99,6 +105,7 @@ export function useFollowing(firstRequestId: string | undefined) {
     isReading: useCallback(() => anchor.current === null, []),
     goToNewest: useCallback(() => follow('newest'), [follow]),
     goToEnd: useCallback(() => follow('end'), [follow]),
-    stay: useCallback(() => follow(null), [follow]),
+    stay,
+    keep,
   }
 }
