@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
   bullet: { minWidth: INDENT, paddingRight: space.xs },
   row: { flexDirection: 'row', gap: space.sm, paddingBottom: space.sm },
   ruled: { borderBottomWidth: 1 },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 })

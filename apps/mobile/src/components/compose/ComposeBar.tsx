@@ -1,5 +1,5 @@
 import { AGENT_NAMES, MAX_MESSAGE_LENGTH } from '@farnod/shared/schema'
-import { size, space } from '@farnod/shared/theme'
+import { maxTextScale, size, space } from '@farnod/shared/theme'
 import { StyleSheet, View } from 'react-native'
 import type { SessionIds } from '../../services/session-key'
 import { editDraft, showNextDraft } from '../../stores/drafts'
@@ -50,12 +50,13 @@ export function ComposeBar(ids: SessionIds) {
           label={sending.label}
           variant="primary"
           disabled={sending.block !== null || tooLong || !draft.text.trim()}
+          maxFontSizeMultiplier={maxTextScale.bar}
           style={styles.send}
           onPress={composer.submit}
         />
       </View>
       {hint && (
-        <Text role="status" variant="small" tone="soft">
+        <Text role="status" variant="small" tone="soft" maxFontSizeMultiplier={maxTextScale.bar}>
           {hint}
         </Text>
       )}

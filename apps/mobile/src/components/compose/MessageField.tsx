@@ -1,5 +1,6 @@
 import { maxTextScale, radius, size, space, stroke, typeStyles } from '@farnod/shared/theme'
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native'
+import { useCramped } from '../../hooks/use-cramped'
 import { useTheme } from '../../theme/use-theme'
 import { IconButton } from '../ui'
 import type { useComposer } from './use-composer'
@@ -13,6 +14,7 @@ type Props = { label: string; composer: ReturnType<typeof useComposer> }
 export function MessageField({ label, composer }: Props) {
   const { colors, scheme } = useTheme()
   const { width, fontScale } = useWindowDimensions()
+  const cramped = useCramped()
   const { listening, available } = composer.dictation
   return (
     <View
@@ -30,7 +32,7 @@ export function MessageField({ label, composer }: Props) {
         keyboardAppearance={scheme}
         value={composer.draft.text}
         selection={composer.movedCursor}
-        style={[styles.input, { color: colors.ink }]}
+        style={[styles.input, cramped && styles.short, { color: colors.ink }]}
         onChangeText={composer.type}
         onSelectionChange={({ nativeEvent }) => composer.select(nativeEvent.selection)}
       />
@@ -64,4 +66,5 @@ const styles = StyleSheet.create({
     paddingTop: 11,
     paddingBottom: 11,
   },
+  short: { maxHeight: 88 },
 })

@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
   },
   indented: { paddingLeft: space.xl },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
   age: { maxWidth: '32%', textAlign: 'right' },
 })

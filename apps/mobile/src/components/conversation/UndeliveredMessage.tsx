@@ -51,7 +51,14 @@ export function UndeliveredMessage({ parcel: { message, progress, sentAt }, ...i
       )}
       {(dropped || (progress.status === 'unconfirmed' && block === null)) && (
         <View style={styles.actions}>
-          {dropped && <Button compact label="Put back in the field" onPress={putBack} />}
+          {dropped && (
+            <Button
+              compact
+              label="Put back in the field"
+              style={styles.fitting}
+              onPress={putBack}
+            />
+          )}
           <Button
             compact
             label="Send again"
@@ -66,4 +73,5 @@ export function UndeliveredMessage({ parcel: { message, progress, sentAt }, ...i
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginVertical: space.xs },
+  fitting: { maxWidth: '100%' },
 })

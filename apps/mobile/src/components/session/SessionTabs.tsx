@@ -1,3 +1,5 @@
+import { maxTextScale } from '@farnod/shared/theme'
+import { useCramped } from '../../hooks/use-cramped'
 import type { SessionTab } from '../../navigation/types'
 import { SegmentedTabs } from '../ui'
 
@@ -10,5 +12,14 @@ const TABS = [
 type Props = { tab: SessionTab; onSelect: (tab: SessionTab) => void }
 
 export function SessionTabs({ tab, onSelect }: Props) {
-  return <SegmentedTabs tabs={TABS} selected={tab} onSelect={onSelect} />
+  // Where height is short they share their row with the back button, and have no room to grow.
+  const maxScale = useCramped() ? 1 : maxTextScale.tight
+  return (
+    <SegmentedTabs
+      tabs={TABS}
+      selected={tab}
+      maxFontSizeMultiplier={maxScale}
+      onSelect={onSelect}
+    />
+  )
 }

@@ -34,6 +34,7 @@ type Props = Omit<PressableProps, 'children' | 'style'> & {
   align?: 'center' | 'start'
   compact?: boolean
   busy?: boolean
+  maxFontSizeMultiplier?: number
   style?: StyleProp<ViewStyle>
 }
 
@@ -46,6 +47,7 @@ export function Button({
   compact = false,
   busy = false,
   disabled,
+  maxFontSizeMultiplier,
   style,
   onPress,
   ...rest
@@ -77,7 +79,12 @@ export function Button({
         icon && <Icon name={icon} tone={paint.text} />
       )}
       <View style={styles.words}>
-        <Text variant={compact ? 'control' : 'strong'} tone={paint.text} style={textAlign}>
+        <Text
+          variant={compact ? 'control' : 'strong'}
+          tone={paint.text}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          style={textAlign}
+        >
           {label}
         </Text>
         {detail ? (

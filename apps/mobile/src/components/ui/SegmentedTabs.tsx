@@ -1,4 +1,4 @@
-import { maxTextScale, radius, size, space, stroke } from '@farnod/shared/theme'
+import { radius, size, space, stroke } from '@farnod/shared/theme'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useTheme } from '../../theme/use-theme'
 import { Text } from './Text'
@@ -6,10 +6,16 @@ import { Text } from './Text'
 type Props<Value> = {
   tabs: readonly { value: Value; label: string }[]
   selected: Value
+  maxFontSizeMultiplier: number
   onSelect: (value: Value) => void
 }
 
-export function SegmentedTabs<Value extends string>({ tabs, selected, onSelect }: Props<Value>) {
+export function SegmentedTabs<Value extends string>({
+  tabs,
+  selected,
+  maxFontSizeMultiplier,
+  onSelect,
+}: Props<Value>) {
   const { colors } = useTheme()
   return (
     <View role="tablist" style={styles.tabs}>
@@ -28,7 +34,7 @@ export function SegmentedTabs<Value extends string>({ tabs, selected, onSelect }
           <Text
             variant="control"
             tone={value === selected ? 'paper' : 'ink'}
-            maxFontSizeMultiplier={maxTextScale.tight}
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
             style={styles.label}
           >
             {label}
