@@ -26,6 +26,12 @@ input[role='switch'] {
   height: 44px !important;
 }
 
+/* On a phone a message's code has a button that wraps it. The browser's has none. */
+.page-screen pre {
+  white-space: pre-wrap !important;
+  overflow-wrap: anywhere;
+}
+
 .page {
   --phone-height: 100dvh;
   display: flex;

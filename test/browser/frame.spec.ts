@@ -32,7 +32,9 @@ const findViolations = (page: Page, options: axe.RunOptions = {}) =>
 
 const findMisfits = (page: Page) =>
   page
-    .locator('button, input, textarea, [role=button], [role=tab], [role=radio]')
+    .locator(
+      'button, input:not([type=checkbox][aria-disabled=true]), textarea, [role=button], [role=tab], [role=radio]',
+    )
     .filter({ visible: true })
     .evaluateAll((controls, least) => {
       const scrollsSideways = (box) =>
@@ -67,7 +69,9 @@ test('every screen suits a small phone and a screen reader, in light and dark', 
   const options = ['Jest', 'Vitest'].map((label) => ({ label, description: `Use ${label}` }))
   const question = { question: 'Which runner?', header: 'Setup', multiSelect: false, options }
   computer.model.script('set up', [
-    { say: 'First, **one** question about `total.ts`.' },
+    {
+      say: `First, **one** question on a || b || c.\n\n- [x] Read it\n\n~~~\n${'total + '.repeat(9)}1\n~~~`,
+    },
     { tool: 'AskUserQuestion', input: { questions: [question] } },
     { run: 'rm -rf dist', reason: 'Start afresh' },
     { say: 'All set up.' },
@@ -92,6 +96,10 @@ test('every screen suits a small phone and a screen reader, in light and dark', 
   await openSession(page, /Claude Code/)
   await page.getByRole('radio', { name: 'Vitest' }).tap()
   await check('a question')
+  await expect(page.getByRole('paragraph').first()).toHaveText(
+    'First, one question on a || b || c.',
+  )
+  await expect(page.getByRole('checkbox', { name: /Read it/ })).toBeDisabled()
   await press(page, 'Answer')
   const allow = page.getByRole('button', { name: 'Hold to allow' })
   await expect(allow).toBeEnabled()
@@ -133,6 +141,45 @@ test('every screen suits a small phone and a screen reader, in light and dark', 
   computer.network.restore()
 })
 
+for (const layout of ['inline', 'full-screen']) {
+  test(`the ${layout} card shows its field above the keyboard, and its Confirm`, async ({
+    page,
+    computer,
+  }) => {
+    const options = ['spec', 'tests'].map((label) => ({ label, description: `Use ${label}` }))
+    const question = { question: 'Which folder?', header: 'Setup', multiSelect: false, options }
+    computer.model.script(`ask ${layout}`, [
+      { tool: 'AskUserQuestion', input: { questions: [question] } },
+      { run: `touch ${layout}.txt`, reason: 'Leave a mark. '.repeat(20) },
+      { say: `Made ${layout}.` },
+    ])
+    const button = (name) => page.getByRole('button', { name, exact: true })
+    const isFull = layout === 'full-screen'
+    await Promise.all([pair(page, computer), claude.prompt(`ask ${layout}`)])
+    await openSession(page, /Claude Code/)
+
+    if (isFull) await press(page, 'Open full screen')
+    await field(page, 'Your own answer').tap()
+    await page.setViewportSize({ ...SMALL_PHONE, height: 300 })
+    await expect(field(page, 'Your own answer')).toBeInViewport({ ratio: 1 })
+    await page.keyboard.type('checks')
+    await page.setViewportSize(SMALL_PHONE)
+    await press(page, 'Answer')
+    if (isFull) await press(page, 'Done')
+
+    await expect(button('Allow')).toBeEnabled()
+    await expect(page.getByText(/call pending/)).toHaveCount(0)
+    if (isFull) await press(page, 'Open full screen')
+    await expect(button('Allow')).toBeEnabled()
+    await button('Allow').evaluate((allow) => allow.scrollIntoView({ block: 'end' }))
+    await button('Allow').tap()
+    await expect(button('Confirm')).toBeInViewport({ ratio: 1 })
+    await button('Confirm').tap()
+    if (isFull) await press(page, 'Done')
+    await expect(shown(page, `Made ${layout}.`)).toBeInViewport()
+  })
+}
+
 test('the app contacts nothing but its paired computers, whatever an agent writes', async ({
   page,
   computer,
@@ -161,4 +208,32 @@ test('the app contacts nothing but its paired computers, whatever an agent write
 
   expect([...contacts]).toEqual([`ws://${formatAddress(computer.helper.address)}/`])
   expect(visits).toBe(0)
+})
+
+test('a plan reads as prose, with all of it on the screen and no link', async ({
+  page,
+  computer,
+}) => {
+  const link = `[the guide](https://example.com/${'a'.repeat(80)})`
+  const content = `# Add a cart\n\n1. Follow **all** of ${link}\u202e\n`
+  computer.model.script('plan a cart', [
+    { tool: 'ToolSearch', input: { query: 'select:ExitPlanMode' } },
+    ({ raw }) => [
+      { write: raw.match(/\/[^\s"`]+\/plans\/[\w-]+\.md/)![0], content },
+      { tool: 'ExitPlanMode', input: {} },
+    ],
+  ])
+  await claude.prompt('/plan')
+  await claude.waitFor('plan mode on')
+  await Promise.all([pair(page, computer), claude.prompt('plan a cart')])
+  await openSession(page, /Claude Code/)
+
+  const card = page.getByRole('group', { name: 'Request' })
+  await expect(card.getByRole('heading', { name: 'Add a cart', exact: true })).toBeVisible()
+  await expect(card.getByText(`Follow all of ${link}⟨U+202E⟩`)).toBeInViewport({ ratio: 1 })
+  await expect(card.getByRole('link')).toHaveCount(0)
+  await expect(page.getByText(/call pending/)).toHaveCount(0)
+  await press(page, 'Allow')
+  await press(page, 'Confirm')
+  await claude.waitForGone('plan mode on')
 })

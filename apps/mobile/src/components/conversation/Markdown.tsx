@@ -2,6 +2,7 @@ import { useMemo } from 'react'
 import { EnrichedMarkdownText, type MarkdownRenderers } from 'react-native-enriched-markdown'
 import { useTheme } from '../../theme/use-theme'
 import { Text } from '../ui'
+import { escapeBars } from './escape-bars'
 import { markdownStyle } from './markdown-style'
 
 const FLAGS = { latexMath: false }
@@ -24,12 +25,13 @@ export function Markdown({ text, onLink }: Props) {
   return (
     <EnrichedMarkdownText
       flavor="github"
-      markdown={text}
+      markdown={escapeBars(text)}
       markdownStyle={style}
       md4cFlags={FLAGS}
       renderers={RENDERERS}
       resolveImageSource={refuseImage}
       enableLinkPreview={false}
+      enableTaskListItemToggle={false}
       onLinkPress={showLink}
       onLinkLongPress={showLink}
     />
