@@ -70,7 +70,7 @@ test('every screen suits a small phone and a screen reader, in light and dark', 
   const question = { question: 'Which runner?', header: 'Setup', multiSelect: false, options }
   computer.model.script('set up', [
     {
-      say: `First, **one** question on a || b || c.\n\n- [x] Read it\n\n~~~\n${'total + '.repeat(9)}1\n~~~`,
+      say: `First, **one** question on a || b || c.\n\n- [x] Read it\n\n~~~\n${'total + '.repeat(9)}1\n~~~\n\n${'| Subtotal '.repeat(6)}|\n${'|-'.repeat(6)}|`,
     },
     { tool: 'AskUserQuestion', input: { questions: [question] } },
     { run: 'rm -rf dist', reason: 'Start afresh' },
