@@ -6,7 +6,7 @@ import { Text } from './Text'
 type Props<Value> = {
   tabs: readonly { value: Value; label: string }[]
   selected: Value
-  maxFontSizeMultiplier: number
+  maxFontSizeMultiplier?: number
   onSelect: (value: Value) => void
 }
 
