@@ -11,16 +11,12 @@ import { failureSchema } from './messages'
 const startReportSchema = z.union([z.object({ news: z.array(z.string()) }), failureSchema])
 type StartReport = z.infer<typeof startReportSchema>
 
-/** By default V8 keeps 32 MB or more for new objects, long after a busy spell has ended. */
-export const HELPER_NODE_OPTIONS = ['--max-semi-space-size=2']
-
 /** Runs `start --foreground` apart from this terminal, and waits for it to listen or fail. */
 export async function startInBackground(settings: Settings): Promise<StartReport> {
   ensurePrivateFolder(settings.stateFolder)
   const logPath = logPathIn(settings.stateFolder)
   const logFile = openLog(logPath)
   const child = fork(process.argv[1] ?? '', ['start', '--foreground'], {
-    execArgv: [...HELPER_NODE_OPTIONS, ...process.execArgv],
     cwd: '/',
     env: { ...process.env, ...settingsAsEnv(settings) },
     detached: true,

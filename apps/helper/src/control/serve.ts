@@ -10,6 +10,7 @@ import { claimSocket, onClaimLost } from './claim'
 import { controlSocketPath } from './messages'
 import { noteProcessId } from './process-id'
 import { createControlServer, type Controlled } from './server'
+import { returnSpareMemoryWhenIdle } from './spare-memory'
 
 const CLOSE_WAIT_MS = 3000
 
@@ -58,6 +59,7 @@ export async function serveInThisProcess(
     log(`Stopping, since ${socketPath} is gone`)
     process.exit(0)
   })
+  returnSpareMemoryWhenIdle()
   log(`Started, version ${HELPER_VERSION}`)
   return helper
 }
