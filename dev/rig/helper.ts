@@ -58,7 +58,7 @@ export function createHelper(host: Host, address: Address) {
       stream?.on('data', (chunk) => (printed += chunk))
     }
     let hasReported = false
-    started.stdout?.once('data', () => (hasReported = true))
+    started.once('message', () => (hasReported = true))
     port = await waitUntil(() => {
       if (hasEnded(started)) throw new Error(`The helper ended at once:\n${printed}`)
       return hasReported && findPort()

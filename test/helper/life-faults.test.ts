@@ -65,6 +65,16 @@ test('a damaged journal entry is reported and kept, and the helper runs', async 
   expect(fs.readFileSync(stateFile('requests/cut.json'), 'utf8')).toBe('{"version":1,')
 })
 
+test('a journal folder that cannot be made ends the start, and leaves no helper', async () => {
+  fs.mkdirSync(env.FARNOD_HOME)
+  fs.writeFileSync(stateFile('requests'), '')
+  expect(await farnod('start --foreground')).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining(stateFile('requests')),
+  })
+  expect(await json('status')).toEqual({ running: false })
+})
+
 test('when a file can only be half written, the pairing is refused and the others stay', async () => {
   await farnod('start')
   await farnod('stop')

@@ -1,13 +1,12 @@
-import { setTimeout as delay } from 'node:timers/promises'
-import { AGENT_NAMES } from '@farnod/shared/schema'
+import type { Emit } from '@farnod/shared/schema'
 import { startLink, type Link } from './link/listener'
-import { logFault } from './log'
 import { approvalRoutes } from './routes/approval'
 import { diffRoutes } from './routes/diff'
 import { terminalRoutes } from './routes/terminal'
 import { timelineRoutes } from './routes/timeline'
 import { turnRoutes } from './routes/turn'
-import { endVanishedSessions, hostAgent, type AgentFactory } from './services/agents/host'
+import { attachAgents } from './services/agents/attach'
+import type { AgentFactory } from './services/agents/host'
 import { createServices } from './services/services'
 import type { Settings } from './settings'
 import { loadIdentity } from './storage/identity'
@@ -17,22 +16,31 @@ import { HELPER_VERSION } from './version'
 
 export type Helper = Awaited<ReturnType<typeof startHelper>>
 
-const DISCOVERY_WAIT_MS = 3000
-
 export async function startHelper(
   settings: Settings,
   { now, makeCode, computerName, advertise }: Surroundings,
   agentFactories: AgentFactory[],
+  onListening: (port: number) => void,
 ) {
+  async function startServing(broadcast: Emit) {
+    const services = createServices(settings, broadcast, now)
+    const agents = await attachAgents(agentFactories, services)
+    const routes = {
+      'sessions.list': services.fleet,
+      ...approvalRoutes(services),
+      ...turnRoutes(services),
+      ...timelineRoutes(services),
+      ...diffRoutes(services),
+      ...terminalRoutes(services),
+    }
+    const problems = () => [...agents.problems(), ...services.problems()]
+    return { fleet: services.fleet, routes, problems, agents }
+  }
+
   const phones = openPhones(settings.stateFolder, now)
-  const identity = loadIdentity(settings.stateFolder)
-
-  const services = createServices(settings, (name, data) => link.broadcast(name, data), now)
-  const agents = agentFactories.map((createAgent) => hostAgent(createAgent, services))
-
   const link: Link = await startLink({
     settings,
-    identity,
+    identity: loadIdentity(settings.stateFolder),
     phones,
     now,
     makeCode,
@@ -42,46 +50,24 @@ export async function startHelper(
       name: computerName,
       os: process.platform === 'darwin' ? 'macos' : 'linux',
     },
-    fleet: services.fleet,
-    ready: () => ready,
-    routes: {
-      'sessions.list': services.fleet,
-      ...approvalRoutes(services),
-      ...turnRoutes(services),
-      ...timelineRoutes(services),
-      ...diffRoutes(services),
-      ...terminalRoutes(services),
-    },
+    served: () => serving,
   })
-
-  const startProblems: string[] = []
-  const discovery = Promise.all(
-    agents.map((agent) =>
-      agent.start().catch((error: unknown) => {
-        logFault(`attaching to ${agent.kind}`, error)
-        startProblems.push(
-          `The helper could not attach to ${AGENT_NAMES[agent.kind]}: see its log.`,
-        )
-      }),
-    ),
-  ).then(() => endVanishedSessions(services))
-  // A phone's first snapshot should hold the running sessions, but a stuck agent mustn't hold it up.
-  const ready = Promise.race([discovery, delay(DISCOVERY_WAIT_MS, undefined, { ref: false })])
+  onListening(link.port)
+  const serving = startServing(link.broadcast)
+  const { fleet, problems, agents } = await serving.catch(async (error: unknown) => {
+    await link.close()
+    throw error
+  })
 
   return {
     link,
-    ready,
     phones,
     now,
-    fleet: services.fleet,
-    problems: () => [
-      ...startProblems,
-      ...agents.flatMap((agent) => agent.problems()),
-      ...services.problems(),
-    ],
+    fleet,
+    problems,
     async close(): Promise<void> {
       await link.close()
-      await Promise.allSettled(agents.map((agent) => agent.close()))
+      await agents.close()
     },
   }
 }

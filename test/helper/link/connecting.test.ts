@@ -36,17 +36,16 @@ test("the fleet answers the phone's first frame, and no event after it is lost",
 })
 
 test('a phone that dials while the helper still looks for sessions gets them all', async () => {
-  const sessions = []
-  const ready = vi.fn(async () => {})
-  const helper = await startLocalLink({ ready, fleet: () => ({ sessions, approvals: [] }) })
+  const sessions = [aSession({ id: 'found-late' })]
+  const served = vi.fn(async () => ({}))
+  const helper = await startLocalLink({ served })
   const credentials = await helper.pair()
   let endSearch
-  ready.mockImplementation(() => new Promise((resolve) => (endSearch = resolve)))
+  served.mockImplementation(() => new Promise((resolve) => (endSearch = resolve)))
 
   const dialling = helper.connect(credentials)
   await vi.waitUntil(() => endSearch)
-  sessions.push(aSession({ id: 'found-late' }))
-  endSearch()
+  endSearch({ fleet: () => ({ sessions, approvals: [] }) })
   expect((await dialling).snapshot.fleet.sessions).toEqual(sessions)
 })
 

@@ -4,7 +4,7 @@ import { join } from 'node:path'
 import type { Address, LinkEvent } from '@farnod/shared/schema'
 import { onTestFinished, vi } from 'vitest'
 import WebSocket from 'ws'
-import { startLink, type LinkOptions } from '../../../apps/helper/src/link/listener'
+import { startLink, type LinkOptions, type Served } from '../../../apps/helper/src/link/listener'
 import { loadIdentity } from '../../../apps/helper/src/storage/identity'
 import { openPhones } from '../../../apps/helper/src/storage/phones'
 import type {
@@ -16,7 +16,7 @@ import { createLinkOpener } from '../../../apps/mobile/src/services/link/link-op
 export const CODE = '482913'
 export const opener = createLinkOpener(WebSocket)
 
-type Options = Partial<Omit<LinkOptions, 'routes'>> & { routes?: Partial<LinkOptions['routes']> }
+type Options = Partial<LinkOptions & { fleet: Served['fleet']; routes: Partial<Served['routes']> }>
 
 export function pairAt(addresses: Address[], changes: Partial<PairingRequest> = {}) {
   const request = { addresses, code: CODE, fingerprint: null, phoneName: 'Pixel', ...changes }
@@ -42,7 +42,11 @@ export function takeOverTimers(): void {
 }
 
 /** The helper's side of the link alone, in this process, until the test ends. */
-export async function startLocalLink({ routes, ...options }: Options = {}) {
+export async function startLocalLink({
+  routes,
+  fleet = () => ({ sessions: [], approvals: [] }),
+  ...options
+}: Options = {}) {
   const log = vi.spyOn(console, 'error').mockImplementation(() => undefined)
   const folder = mkdtempSync(join(tmpdir(), 'farnod-link-'))
   const phones = openPhones(folder)
@@ -55,15 +59,16 @@ export async function startLocalLink({ routes, ...options }: Options = {}) {
     makeCode: () => CODE,
     advertise: (listening) => listening,
     facts: { version: '1.0.0', name: 'Studio', os: 'linux' },
-    fleet: () => ({ sessions: [], approvals: [] }),
-    ready: async () => {},
-    routes: {
-      'turn.stop'({ sessionId }) {
-        stopped.push(sessionId)
-        return {}
-      },
-      ...routes,
-    } as LinkOptions['routes'],
+    served: async () => ({
+      fleet,
+      routes: {
+        'turn.stop'({ sessionId }) {
+          stopped.push(sessionId)
+          return {}
+        },
+        ...routes,
+      } as Served['routes'],
+    }),
     ...options,
   })
   onTestFinished(async () => {

@@ -9,6 +9,8 @@ import type { Surroundings } from '../surroundings'
 import { HELPER_VERSION } from '../version'
 import { asText, say } from './output'
 
+const listeningOn = (port: number) => `The helper is listening on port ${port}.`
+
 export function startCommand(surroundings: Surroundings): Command {
   return new Command('start')
     .description('start the helper, and put the Claude Code plugin in place')
@@ -16,15 +18,14 @@ export function startCommand(surroundings: Surroundings): Command {
     .action(async ({ foreground }: { foreground?: true }) => {
       const settings = readSettings()
       if (!foreground) return say(...(await ensureRunning(settings)))
-      const { link, ready, problems } = await serveInThisProcess(settings, surroundings)
+      const { link, problems } = await serveInThisProcess(settings, surroundings, (port) =>
+        say(listeningOn(port)),
+      )
       // Only now: a start that fails must not turn the plugin away from a helper that runs.
       const pluginNews = placePlugin(settings)
-      const listening = `The helper is listening on port ${link.port}.`
-      say(listening)
-      await ready
       const news = [...problems(), ...pluginNews]
       say(...news.map(asText))
-      reportToStarter({ news: [listening, ...news] })
+      reportToStarter({ news: [listeningOn(link.port), ...news] })
     })
 }
 

@@ -18,6 +18,7 @@ const CLOSE_WAIT_MS = 3000
 export async function serveInThisProcess(
   settings: Settings,
   surroundings: Surroundings,
+  onListening: (port: number) => void,
 ): Promise<Helper> {
   ensurePrivateFolder(settings.stateFolder)
   ensurePrivateFolder(settings.socketFolder)
@@ -28,7 +29,7 @@ export async function serveInThisProcess(
   const starting = claimSocket(server, socketPath).then(async (claimed): Promise<Controlled> => {
     if (!claimed) throw new Problem('The helper is already running. `farnod stop` ends it.')
     noteProcessId(settings)
-    const helper = await startHelper(settings, surroundings, AGENT_FACTORIES)
+    const helper = await startHelper(settings, surroundings, AGENT_FACTORIES, onListening)
     let stopping = false
     const exit = () => {
       server.close()

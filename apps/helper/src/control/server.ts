@@ -53,7 +53,6 @@ function parseRequest(line: string): ControlRequest {
 }
 
 async function serve(request: ControlRequest, socket: Socket, { helper, stop }: Controlled) {
-  await helper.ready
   switch (request.do) {
     case 'status':
       return socket.end(asLine(statusOf(helper)))

@@ -14,6 +14,9 @@ import { createPairingDesk, type PairingOutcome } from './pairing-desk'
 import { createRoster } from './roster'
 import { startServer, type Peer } from './server'
 
+type OwnCall = 'hello' | 'phone.unpair'
+export type Served = { fleet: () => Fleet; routes: Omit<Routes, OwnCall> }
+
 export type LinkOptions = {
   settings: Pick<Settings, 'host' | 'port'>
   identity: Identity
@@ -23,10 +26,8 @@ export type LinkOptions = {
   /** Turns the addresses that the helper listens on into those that phones should use. */
   advertise: (listening: Address[]) => Address[]
   facts: Pick<Hello, 'version' | 'name' | 'os'>
-  fleet: () => Fleet
   /** A phone that dials before this resolves waits for its snapshot, and needn't dial again. */
-  ready: () => Promise<void>
-  routes: Omit<Routes, 'hello' | 'phone.unpair'>
+  served: () => Promise<Served>
 }
 
 export type Pairing = {
@@ -55,8 +56,7 @@ export async function startLink(options: LinkOptions): Promise<Link> {
   const door = createDoor(identity, phones)
   const desk = createPairingDesk({ identity, phones, now, hello })
   const roster = createRoster(phones)
-  const routes: Routes = {
-    ...options.routes,
+  const ownRoutes: Pick<Routes, OwnCall> = {
     hello: (_, { phone }) => hello(phone),
     'phone.unpair'(_, { phone }) {
       // The reply goes out first.
@@ -93,11 +93,12 @@ export async function startLink(options: LinkOptions): Promise<Link> {
     log(`Phone ${phoneId} unpaired`)
   }
 
-  function connect(peer: Peer, request: Greeting): void {
+  function connect(peer: Peer, request: Greeting, served: Served): void {
     const admitted = door.admit(peer, request)
     if (!admitted) return
     try {
-      const snapshot = { hello: hello(admitted.phone), fleet: options.fleet() }
+      const snapshot = { hello: hello(admitted.phone), fleet: served.fleet() }
+      const routes = { ...served.routes, ...ownRoutes }
       roster.add({ ...admitted, peer, snapshot, routes, now })
     } catch (error) {
       logFault('sending the fleet', error)
@@ -105,9 +106,9 @@ export async function startLink(options: LinkOptions): Promise<Link> {
     }
   }
 
-  function greet(peer: Peer, frame: Uint8Array): void {
+  function greet(peer: Peer, frame: Uint8Array, served: Served): void {
     const request = readGreeting(frame)
-    if (request?.kind === 'connect') connect(peer, request)
+    if (request?.kind === 'connect') connect(peer, request, served)
     else if (request?.kind === 'pair') desk.take(peer, request)
     else if (request?.kind === 'incompatible') peer.end(writeGreeting('incompatible'))
     else peer.close()
@@ -122,8 +123,8 @@ export async function startLink(options: LinkOptions): Promise<Link> {
     return { invitation, ...desk.open(code) }
   }
 
-  const server = await startServer(options.settings, options.ready, (peer) =>
-    peer.read((frame) => greet(peer, frame)),
+  const server = await startServer(options.settings, options.served, (peer, served) =>
+    peer.read((frame) => greet(peer, frame, served)),
   )
 
   return {

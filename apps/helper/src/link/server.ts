@@ -79,10 +79,10 @@ function createPeer(webSocket: WebSocket, socket: Duplex, onTrusted: () => void)
 }
 
 /** With no host, Node listens on IPv6 and IPv4, or on IPv4 alone where IPv6 is off. */
-export async function startServer(
+export async function startServer<Served>(
   place: Place,
-  ready: () => Promise<void>,
-  onPeer: (peer: Peer) => void,
+  ready: () => Promise<Served>,
+  onPeer: (peer: Peer, served: Served) => void,
 ) {
   const lobby = createLobby()
   // Pongs would pile up for a peer that pings and never reads.
@@ -98,9 +98,13 @@ export async function startServer(
   server.on('connection', (socket) => lobby.enter(socket, socket.remoteAddress ?? ''))
   server.on('upgrade', async (request, socket, head) => {
     socket.on('error', () => socket.destroy())
-    await ready()
+    const served = await ready().catch(() => null)
+    if (!served) return socket.destroy()
     webSockets.handleUpgrade(request, socket, head, (webSocket) =>
-      onPeer(createPeer(webSocket, socket, () => lobby.leave(socket))),
+      onPeer(
+        createPeer(webSocket, socket, () => lobby.leave(socket)),
+        served,
+      ),
     )
   })
 
