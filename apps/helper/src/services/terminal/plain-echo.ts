@@ -6,6 +6,16 @@ const PLAIN_TEXT = /^[ -[\]-~]+$/
 
 export type CursorRow = Pick<TerminalFrame, 'width' | 'height' | 'cursor'> & { row: TerminalRow }
 
+function continueRow(row: TerminalRow, gap: number, text: string): TerminalRow {
+  const last = row.at(-1) ?? ''
+  const runs = row.slice(0, -1)
+  const plain = `${' '.repeat(gap)}${text}`.trimEnd()
+  if (typeof last === 'string') runs.push(last + plain)
+  else if (gap > 0 || last.cells) runs.push(last, plain)
+  else runs.push({ ...last, text: last.text + text })
+  return runs.filter(Boolean)
+}
+
 /** Null unless the output is plain text that fits into the blank end of the row. */
 function append({ width, height, cursor, row }: CursorRow, output: string): CursorRow | null {
   let gap = cursor.x
@@ -14,16 +24,13 @@ function append({ width, height, cursor, row }: CursorRow, output: string): Curs
   const x = cursor.x + output.length
   if (gap < 0 || x >= width || !PLAIN_TEXT.test(output)) return null
 
-  const last = row.at(-1)
-  const runs = typeof last === 'string' ? row.slice(0, -1) : row.slice()
-  const text = `${typeof last === 'string' ? last : ''}${' '.repeat(gap)}${output}`.trimEnd()
-  if (text) runs.push(text)
-  return { width, height, cursor: { x, y: cursor.y, visible: cursor.visible }, row: runs }
+  const moved = { x, y: cursor.y, visible: cursor.visible }
+  return { width, height, cursor: moved, row: continueRow(row, gap, output) }
 }
 
 /**
- * Spares a shell's echo the read of a whole screen. Once a read has shown plain output as plain
- * text, no style or half escape code is in force, so more plain output can only continue it.
+ * Spares a shell's echo the read of a whole screen. Once a read has shown that plain output
+ * continued its row, the style is known and no escape code is half sent, so more can only do the same.
  */
 export class PlainEcho {
   private expected: CursorRow | null = null
