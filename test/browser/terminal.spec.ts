@@ -66,7 +66,10 @@ test('Acceptance check 11: after Take over, ls and Enter show output, and after 
     await press('Fit to the screen')
     await expect(screen.getByText('edge')).toBeInViewport({ ratio: 0.95 })
     await press('Show at full size')
-    await press('Enter')
+    await expect(screen.getByText('abcde')).not.toBeInViewport()
+    await press('Ctrl')
+    await field.press('u')
+    await expect(screen.getByText('abcde')).toBeInViewport({ ratio: 1 })
   })
 
   await test.step('the scrollback reaches what has left the screen', async () => {

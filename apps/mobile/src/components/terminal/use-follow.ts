@@ -31,7 +31,11 @@ export function useFollow({ axis, position, margin, viewport, insist }: Target) 
     followed.current = { position, viewport }
     const wasInSight =
       last.position >= offset.current && last.position <= offset.current + last.viewport
-    if (wasInSight || insist) follow()
+    if (!wasInSight && !insist) return
+    // Going back only as far as a prompt's end would hide the start of every line.
+    const isBackNearStart = position < last.position && position + margin <= viewport
+    if (axis === 'x' && isBackNearStart) offset.current = 0
+    follow()
   })
 
   return {
