@@ -59,11 +59,15 @@ test('live items add up to the same timeline as a fresh page', async () => {
     'keyboard: Do job 3 now',
     expect.stringMatching(/^system: API Error.*Out of credit/),
   ]
-  await expect.poll(async () => (await timeline()).slice(-9)).toEqual(expected)
-  const live = [...earlier, ...desk.phone.heard('timeline.items').flatMap(({ items }) => items)]
-  expect([...new Map(live.map((item) => [item.id, line(item)])).values()].sort()).toEqual(
-    (await timeline()).sort(),
-  )
+  // Not by opening it again: what lands during an opening comes in that page, ahead of its event.
+  const live = () => {
+    const items = [...earlier, ...desk.phone.heard('timeline.items').flatMap(({ items }) => items)]
+    return [...new Map(items.map((item) => [item.id, line(item)])).values()].sort()
+  }
+  await expect.poll(live).toEqual(expect.arrayContaining(expected))
+  const fresh = await timeline()
+  expect(fresh.slice(-9)).toEqual(expected)
+  expect(live()).toEqual(fresh.sort())
 })
 
 test('a tool’s long output comes in pieces', async () => {
