@@ -96,11 +96,11 @@ export class Sessions {
   /** An ended session stays for as long as it is the way to its pane. */
   private async removeOnceUseless(entry: Entry): Promise<void> {
     const { id, pane, startedAt } = entry.facts
-    const superseded = [...this.entries.values()].some(
-      ({ facts, ended }) =>
-        isDeepStrictEqual(facts.pane, pane) && (!ended || facts.startedAt > startedAt),
-    )
-    const useful = pane !== null && !superseded && (await describePane(pane).catch(() => true))
+    const supersedes = ({ facts, ended }: TrackedSession) => !ended || facts.startedAt > startedAt
+    const useful =
+      pane !== null &&
+      !this.inPane(pane).some(supersedes) &&
+      (await describePane(pane).catch(() => true))
     if (!useful && this.entries.get(id) === entry) this.remove(id)
   }
 
